@@ -1,9 +1,7 @@
-export type ToneName = 'rep' | 'pastGoal' | 'goal' | 'setStart' | 'setDone' | 'sessionDone';
-export type VoiceClipName = 'three' | 'two' | 'one';
-export type SoundName = ToneName | VoiceClipName;
+import type { Cue } from '@/domain/session/cues';
 
 /** `play` returns at once and never throws. */
-export type Audio = { play: (name: SoundName) => void };
+export type Audio = { play: (cue: Cue) => void };
 
 export type HapticName = 'selection' | 'light' | 'heavy' | 'success';
 

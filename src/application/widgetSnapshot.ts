@@ -1,0 +1,120 @@
+import type { Unit } from '@/domain/activity';
+import { countDaysBetween, listDates, shiftDate, type LocalDate } from '@/domain/localDate';
+import { isCompletedDay, type CalendarDay } from '@/domain/plan/calendar';
+import type { Plan } from '@/domain/plan/plan';
+import { findPlanDueFirst, projectBlock, type BlockSession } from '@/domain/plan/projection';
+import { formatAmount, joinParts } from '@/i18n/formatAmount';
+import { formatDate, formatUpcomingDate } from '@/i18n/formatDate';
+import { t } from '@/i18n/translate';
+import type { WidgetContent, WidgetDay, WidgetSession, WidgetSnapshot } from '@/services/widgets';
+
+import { buildTodayUrl } from './deepLinks';
+import { readWeek } from './plans';
+import type { ReadModel } from './readModel';
+
+const SNAPSHOT_DAY_COUNT = 14;
+
+function getWidgetDayStatus(day: CalendarDay): WidgetDay['status'] {
+  if (isCompletedDay(day)) return 'done';
+  if (!day.plannedSession) return 'free';
+  if (day.plannedSession.kind === 'test') return 'test';
+  return day.isToday ? 'today' : 'planned';
+}
+
+function describeWeek(
+  days: CalendarDay[],
+): Pick<WidgetSession, 'week' | 'weekTitle' | 'weekProgress' | 'weekSummary'> {
+  const week = days.map(day => ({
+    initial: formatDate(day.date, 'weekdayInitial'),
+    status: getWidgetDayStatus(day),
+  }));
+  const counts = {
+    doneCount: week.filter(day => day.status === 'done').length,
+    dayCount: week.filter(day => day.status !== 'free').length,
+  };
+  const isFree = counts.dayCount === 0;
+  return {
+    week,
+    weekTitle: t('today.week.title'),
+    weekProgress: isFree ? t('widget.weekFree') : t('widget.weekProgress', counts),
+    weekSummary: isFree ? t('widget.weekFree') : t('widget.weekSummary', counts),
+  };
+}
+
+function describeSets(
+  session: BlockSession,
+  unit: Unit,
+): Pick<WidgetSession, 'summary' | 'setsLabel'> {
+  if (session.kind === 'test') {
+    return {
+      summary: t('widget.testSummary', { goal: session.goal }),
+      setsLabel: t('widget.testSets', { amount: formatAmount(session.goal, unit) }),
+    };
+  }
+  return {
+    summary: joinParts([
+      formatAmount(session.total, unit),
+      t('common.minutes', { count: session.estimatedMinutes }),
+    ]),
+    setsLabel: joinParts(session.sets.map(set => set.target)),
+  };
+}
+
+function describeDueDate(dueDate: LocalDate, date: LocalDate): { label: string; phrase: string } {
+  const dayCount = countDaysBetween(date, dueDate);
+  if (dayCount === 0) return { label: t('widget.today'), phrase: t('common.due.today') };
+  if (dayCount === 1) return { label: t('widget.tomorrow'), phrase: t('common.due.tomorrow') };
+  const label = formatUpcomingDate(dueDate, date);
+  return { label, phrase: t('common.due.onDate', { date: label }) };
+}
+
+function buildSessionContent(
+  readModel: ReadModel,
+  plan: Plan,
+  date: LocalDate,
+): WidgetSession | undefined {
+  const block = projectBlock(plan, date);
+  const [session] = block;
+  const test = block.at(-1);
+  if (!session || !test) return undefined;
+
+  const { id, name, unit } = plan.activity;
+  const due = describeDueDate(session.date, date);
+  const headline = t('widget.headline', { name, due: due.phrase });
+  const setsText = describeSets(session, unit);
+  const weekText = describeWeek(readWeek(readModel, plan, date));
+  return {
+    kind: 'session',
+    url: buildTodayUrl(id),
+    activityName: name,
+    dueLabel: due.label,
+    headline,
+    ...setsText,
+    sets: session.sets.map(({ target, isRecovery }) => ({ target, isRecovery })),
+    isTest: session.kind === 'test',
+    ...weekText,
+    testLabel:
+      test.date === date
+        ? t('widget.testToday')
+        : t('widget.testOn', { date: formatUpcomingDate(test.date, date) }),
+    accessibilityLabel: [headline, setsText.summary, weekText.weekSummary].join(', '),
+  };
+}
+
+/** Each entry is what the app would show on that date if no session took place before it. */
+export function buildWidgetSnapshot(readModel: ReadModel): WidgetSnapshot {
+  const { plans, today } = readModel;
+  const url = buildTodayUrl();
+  const emptyContent = { kind: 'message', text: t('widget.empty'), url } as const;
+  const buildContent = (date: LocalDate): WidgetContent => {
+    const plan = findPlanDueFirst(plans, date);
+    return (plan && buildSessionContent(readModel, plan, date)) ?? emptyContent;
+  };
+
+  const dates = listDates({ firstDate: today, lastDate: shiftDate(today, SNAPSHOT_DAY_COUNT - 1) });
+  const hasPlan = plans.some(plan => plan.activity.baseline !== null);
+  return {
+    entries: dates.map(date => ({ date, content: buildContent(date) })),
+    expiredContent: hasPlan ? { kind: 'message', text: t('widget.expired'), url } : emptyContent,
+  };
+}

@@ -1,0 +1,17 @@
+import type { ZodMiniType } from 'zod/mini';
+
+import type { KeyValueStore } from '@/services/keyValueStore';
+
+/** The JSON value at `key`, or undefined when it is missing, unreadable or does not match `schema`. */
+export function readStoredValue<Value>(
+  store: KeyValueStore,
+  key: string,
+  schema: ZodMiniType<Value>,
+): Value | undefined {
+  try {
+    const json = store.getString(key);
+    return json === undefined ? undefined : schema.parse(JSON.parse(json));
+  } catch {
+    return undefined;
+  }
+}

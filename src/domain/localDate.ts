@@ -1,0 +1,46 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar date as YYYY-MM-DD. String comparison orders dates chronologically. */
+export type LocalDate = string;
+
+/** Both ends are inclusive. */
+export type DateRange = { firstDate: LocalDate; lastDate: LocalDate };
+
+export const DAYS_PER_WEEK = 7;
+
+/** The date of `instant` in the device's current time zone. */
+export function toLocalDate(instant: number | Date): LocalDate {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** The instant at which the device's clock shows `minuteOfDay` on `date`. */
+export function toTimestamp(date: LocalDate, minuteOfDay = 0): number {
+  return parseISO(date).setHours(0, minuteOfDay);
+}
+
+export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDays(parseISO(date), dayCount));
+}
+
+export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number {
+  return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
+}
+
+/** 0 is Sunday. */
+export function getWeekday(date: LocalDate): number {
+  return parseISO(date).getDay();
+}
+
+export function listDates({ firstDate, lastDate }: DateRange): LocalDate[] {
+  const length = countDaysBetween(firstDate, lastDate) + 1;
+  return Array.from({ length }, (_, index) => shiftDate(firstDate, index));
+}
+
+export function getWeekRange(date: LocalDate, firstWeekday: number): DateRange {
+  const dayIndex = (getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const firstDate = shiftDate(date, -dayIndex);
+  return { firstDate, lastDate: shiftDate(firstDate, DAYS_PER_WEEK - 1) };
+}

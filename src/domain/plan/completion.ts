@@ -1,0 +1,69 @@
+import type { LocalDate } from '../localDate';
+import type { Rating } from '../session/session';
+import { applyRating } from './factor';
+import { takeDayOff } from './overrides';
+import { getBreakEndDate, restartBlock, updateSettings, type Plan } from './plan';
+import { getNextSession } from './projection';
+
+/** What a finished session does to its plan. */
+export type Outcome =
+  | { type: 'rated'; rating: Rating }
+  | { type: 'baselineMeasured'; source: 'test' | 'max'; baseline: number }
+  /** The result is declined or too low, and the same session stays next. */
+  | { type: 'planKept' }
+  /** The test result is declined, and the next block starts at the current baseline and factor. */
+  | { type: 'testWaived' };
+
+export type Completion = {
+  sessionDate: LocalDate;
+  outcome: Outcome;
+  /** The date on which an early session was due, when the user takes that day off. */
+  dayOffDate: LocalDate | null;
+};
+
+function startNextBlock(plan: Plan): Plan {
+  return updateSettings(plan, { currentIndex: 0, blockNumber: plan.settings.blockNumber + 1 });
+}
+
+function applyOutcome(plan: Plan, outcome: Outcome): Plan {
+  switch (outcome.type) {
+    case 'rated':
+      return updateSettings(plan, {
+        currentIndex: plan.settings.currentIndex + 1,
+        factorPercent: applyRating(plan.settings.factorPercent, outcome.rating),
+      });
+    case 'baselineMeasured':
+      return restartBlock(
+        outcome.source === 'test' ? startNextBlock(plan) : plan,
+        outcome.baseline,
+      );
+    case 'testWaived':
+      return startNextBlock(plan);
+    case 'planKept':
+      return plan;
+  }
+}
+
+/** The plan after a session. Finish previews this value and Done stores it. */
+export function applyCompletion(
+  plan: Plan,
+  { sessionDate, outcome, dayOffDate }: Completion,
+): Plan {
+  const resumedPlan = updateSettings(
+    { ...plan, lastCompletedDate: sessionDate },
+    { resumeDate: null },
+  );
+  const advancedPlan = applyOutcome(resumedPlan, outcome);
+  return dayOffDate === null ? advancedPlan : takeDayOff(advancedPlan, dayOffDate);
+}
+
+/** The later date on which the running session was due, or null unless it was started early. */
+export function getEarlyDueDate(
+  plan: Plan,
+  today: LocalDate,
+  sessionDate: LocalDate,
+): LocalDate | null {
+  const dueDate = getNextSession(plan, sessionDate)?.date;
+  const isEarly = dueDate !== undefined && dueDate > sessionDate && dueDate >= today;
+  return isEarly && getBreakEndDate(plan, sessionDate) === null ? dueDate : null;
+}
