@@ -1,6 +1,7 @@
 import { activity, baseline, welcome } from './activity';
 import { common } from './common';
 import { finish } from './finish';
+import { notifications } from './notifications';
 import { runner } from './runner';
 import { today } from './today';
 import { widget } from './widget';
@@ -10,6 +11,7 @@ export const en = {
   baseline,
   common,
   finish,
+  notifications,
   runner,
   today,
   welcome,

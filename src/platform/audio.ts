@@ -1,0 +1,61 @@
+import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+
+import type { Cue } from '@/domain/session/cues';
+import type { Audio } from '@/services/feedback';
+
+import goal from '../../assets/sounds/goal.wav';
+import one from '../../assets/sounds/one.wav';
+import pastGoal from '../../assets/sounds/past-goal.wav';
+import rep from '../../assets/sounds/rep.wav';
+import sessionDone from '../../assets/sounds/session-done.wav';
+import setDone from '../../assets/sounds/set-done.wav';
+import setStart from '../../assets/sounds/set-start.wav';
+import three from '../../assets/sounds/three.wav';
+import two from '../../assets/sounds/two.wav';
+
+// A rep can start before the previous rep's clip ends, and a player has one playback position.
+const REP_PLAYER_COUNT = 3;
+
+type PlayerPool = Generator<AudioPlayer, never>;
+
+function* cyclePlayers(players: AudioPlayer[]): PlayerPool {
+  while (true) yield* players;
+}
+
+/** Preloads `playerCount` players of one clip. The pool yields them in round-robin order. */
+function createPlayerPool(assetId: number, playerCount = 1): PlayerPool {
+  const players = Array.from({ length: playerCount }, () =>
+    // Without this option, iOS deactivates the audio session after each clip.
+    createAudioPlayer(assetId, { keepAudioSessionActive: true }),
+  );
+  return cyclePlayers(players);
+}
+
+export function createAudio(): Audio {
+  const audioModeReady = setAudioModeAsync({
+    playsInSilentMode: true,
+    interruptionMode: 'mixWithOthers',
+  }).catch(console.warn);
+
+  const playerPools: Record<Cue, PlayerPool> = {
+    rep: createPlayerPool(rep, REP_PLAYER_COUNT),
+    pastGoal: createPlayerPool(pastGoal, REP_PLAYER_COUNT),
+    goal: createPlayerPool(goal),
+    setStart: createPlayerPool(setStart),
+    setDone: createPlayerPool(setDone),
+    sessionDone: createPlayerPool(sessionDone),
+    three: createPlayerPool(three),
+    two: createPlayerPool(two),
+    one: createPlayerPool(one),
+  };
+
+  async function playCue(cue: Cue): Promise<void> {
+    const player = playerPools[cue].next().value;
+    // Playback in the default audio mode would stop the user's music.
+    await audioModeReady;
+    await player.seekTo(0, 0, 0);
+    player.play();
+  }
+
+  return { play: cue => void playCue(cue).catch(console.warn) };
+}

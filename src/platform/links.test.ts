@@ -1,0 +1,80 @@
+import { Linking } from 'react-native';
+
+import { resetNotificationCenter, storeTap } from '../../test/native/fakeExpoNotifications';
+import { createLinks } from './links';
+
+jest.mock('expo-notifications', () =>
+  jest.requireActual('../../test/native/fakeExpoNotifications'),
+);
+
+const TODAY_URL = 'emberset://today/push-ups';
+
+let links;
+let listener;
+let urlListeners;
+
+beforeEach(() => {
+  resetNotificationCenter();
+  urlListeners = new Set();
+  Linking.getInitialURL.mockResolvedValue(null);
+  Linking.addEventListener.mockImplementation((_, urlListener) => {
+    urlListeners.add(urlListener);
+    return { remove: () => urlListeners.delete(urlListener) };
+  });
+  links = createLinks();
+  listener = jest.fn();
+});
+
+const openUrl = url => urlListeners.forEach(urlListener => urlListener({ url }));
+
+describe('cold start', () => {
+  it('returns the URL of a widget tap once', async () => {
+    Linking.getInitialURL.mockResolvedValue(TODAY_URL);
+    expect(await links.getInitialUrl()).toBe(TODAY_URL);
+    expect(await links.getInitialUrl()).toBeNull();
+  });
+
+  it('does not repeat a reminder tap whose event follows getInitialUrl', async () => {
+    const tap = storeTap({ url: TODAY_URL });
+    links.subscribe(listener);
+    expect(await links.getInitialUrl()).toBe(TODAY_URL);
+    tap.emitEvent();
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('does not repeat a reminder tap whose event precedes getInitialUrl', async () => {
+    links.subscribe(listener);
+    storeTap({ url: TODAY_URL }).emitEvent();
+    expect(listener.mock.calls).toEqual([[TODAY_URL]]);
+    expect(await links.getInitialUrl()).toBeNull();
+  });
+});
+
+describe('warm start', () => {
+  it('reports a widget tap', () => {
+    links.subscribe(listener);
+    openUrl(TODAY_URL);
+    expect(listener.mock.calls).toEqual([[TODAY_URL]]);
+  });
+
+  it('reports each reminder tap', () => {
+    links.subscribe(listener);
+    storeTap({ url: TODAY_URL }).emitEvent();
+    storeTap({ url: TODAY_URL }).emitEvent();
+    expect(listener.mock.calls).toEqual([[TODAY_URL], [TODAY_URL]]);
+  });
+
+  it('ignores a tap on the rest alert, which has no URL', () => {
+    links.subscribe(listener);
+    storeTap(undefined).emitEvent();
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('reports nothing after unsubscribing', () => {
+    const unsubscribe = links.subscribe(listener);
+    unsubscribe();
+    openUrl(TODAY_URL);
+    storeTap({ url: TODAY_URL }).emitEvent();
+    expect(listener).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,9 @@
+import { createSerialQueue } from './serialQueue';
+
+it('runs the next task after a task fails', async () => {
+  const enqueue = createSerialQueue();
+  const failedTask = enqueue(() => Promise.reject(new Error('Scheduling failed')));
+  const nextTask = enqueue(() => Promise.resolve('done'));
+  await expect(failedTask).rejects.toThrow('Scheduling failed');
+  await expect(nextTask).resolves.toBe('done');
+});

@@ -1,0 +1,2 @@
+// Metro selects the .ios or the .android file. Both have these exports.
+export * from './widgets.ios';
