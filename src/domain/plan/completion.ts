@@ -1,5 +1,7 @@
+import { toMeasuredBaseline } from '../activity';
 import type { LocalDate } from '../localDate';
-import type { Rating } from '../session/session';
+import { summarizeResults, type Rating } from '../session/session';
+import type { SessionState } from '../session/state';
 import { applyRating } from './factor';
 import { takeDayOff } from './overrides';
 import { getBreakEndDate, restartBlock, updateSettings, type Plan } from './plan';
@@ -66,4 +68,22 @@ export function getEarlyDueDate(
   const dueDate = getNextSession(plan, sessionDate)?.date;
   const isEarly = dueDate !== undefined && dueDate > sessionDate && dueDate >= today;
   return isEarly && getBreakEndDate(plan, sessionDate) === null ? dueDate : null;
+}
+
+/** The outcome that Done proposes. Null while a train session is unrated or a measured result is too low. */
+export function getProposedOutcome({ kind, unit, phase, results }: SessionState): Outcome | null {
+  if (phase.name !== 'finished') return null;
+  if (kind === 'train')
+    return phase.rating === null ? null : { type: 'rated', rating: phase.rating };
+  const baseline = toMeasuredBaseline(summarizeResults(results).total, unit);
+  return baseline === null ? null : { type: 'baselineMeasured', source: kind, baseline };
+}
+
+/** A test that lowers the baseline needs the user's confirmation. */
+export function isLowerTestResult(plan: Plan, outcome: Outcome): boolean {
+  return (
+    outcome.type === 'baselineMeasured' &&
+    outcome.source === 'test' &&
+    outcome.baseline < (plan.activity.baseline ?? 0)
+  );
 }

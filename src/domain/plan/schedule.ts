@@ -9,15 +9,18 @@ type AvailabilityInput = {
   today: LocalDate;
 };
 
+/** After travel westward, `lastCompletedDate` can be later than `today`; it then counts as today. */
+export function hasTrainedToday(lastCompletedDate: LocalDate | null, today: LocalDate): boolean {
+  return lastCompletedDate !== null && lastCompletedDate >= today;
+}
+
 /** The earliest date on which a session can be scheduled. */
 export function getFirstAvailableDate({
   resumeDate,
   lastCompletedDate,
   today,
 }: AvailabilityInput): LocalDate {
-  // After travel westward, lastCompletedDate can be later than today; it then counts as today.
-  const hasTrainedToday = lastCompletedDate !== null && lastCompletedDate >= today;
-  const date = hasTrainedToday ? shiftDate(today, 1) : today;
+  const date = hasTrainedToday(lastCompletedDate, today) ? shiftDate(today, 1) : today;
   return resumeDate !== null && resumeDate > date ? resumeDate : date;
 }
 

@@ -10,7 +10,7 @@ export const common = {
   tabs: { today: 'Today', plan: 'Plan', history: 'History', settings: 'Settings' },
   method: { CLIMB: 'Climb', SURGE: 'Surge' },
   rating: { easy: 'Easy', good: 'Good', hard: 'Hard' },
-  unit: { reps: 'reps', seconds: 'seconds' },
+  unit: { reps_one: 'rep', reps_other: 'reps', seconds_one: 'second', seconds_other: 'seconds' },
   amount: { reps_one: '{{count}} rep', reps_other: '{{count}} reps', seconds: '{{count}} s' },
   spokenAmount: {
     reps_one: '{{count}} rep',
@@ -31,6 +31,8 @@ export const common = {
     sets_one: 'set',
     sets_other: 'sets',
     duration: 'duration',
+    goal: 'goal',
+    change: 'change',
   },
   chart: {
     set: 'Set {{number}}: {{amount}}',
@@ -42,7 +44,9 @@ export const common = {
     ofTargetShort: '/{{target}}',
   },
   testGoal: {
-    label: 'to beat',
+    reps_one: 'rep to beat',
+    reps_other: 'reps to beat',
+    seconds: 'seconds to beat',
     description: 'One all-out set. Your result becomes the baseline for the next block.',
   },
   day: {

@@ -2,10 +2,9 @@ export const finish = {
   title: { train: 'Session done', test: 'Test done', max: 'Max found' },
   correctHint: 'Tap a set to correct it',
   correctResult: 'Correct result',
-  previousBaseline: 'previous baseline',
-  change: 'change',
   ratingQuestion: 'How did it feel?',
   ratingStep: 'load {{step}}',
+  ratingNoStep: 'same load',
   done: 'Done',
   takeDayOff: 'Take {{date}} off',
   takeDayOffHint: 'This session was due then',
@@ -19,7 +18,6 @@ export const finish = {
     same: 'The sets stay the same. Load is now {{percent}}%.',
     more: '{{amount}}, {{count}} more than today’s plan',
     fewer: '{{amount}}, {{count}} fewer than today’s plan',
-    equal: '{{amount}}, as in today’s plan',
     newBaseline: '{{amount}}, from your new baseline of {{baseline}}',
   },
   lowerDialog: {
@@ -34,5 +32,6 @@ export const finish = {
     body: 'A plan needs at least {{amount}}. Have another go, or enter a number.',
     retry: 'Try again now',
     enter: 'Enter a number',
+    later: 'Leave it for another day',
   },
 } as const;

@@ -9,10 +9,9 @@ export const runner = {
   noGoal: 'all out',
   getReady: 'Get ready',
   pastGoal: 'Past goal by {{count}}',
-  goalReached: 'Goal reached',
   reps: {
-    pad: 'Count a rep',
-    padValue: '{{count}} of {{goal}}',
+    pad: 'Count a rep, {{value}} of {{goal}}',
+    padWithoutGoal: 'Count a rep, {{value}} so far',
     hint: 'Tap anywhere to count a rep',
     undo: 'Undo rep',
     enter: 'Enter count',

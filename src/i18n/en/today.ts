@@ -9,7 +9,7 @@ export const today = {
   done: 'Done for today',
   nextSessionDue: 'Your next session is {{due}}.',
   nextTestDue: 'Your test is {{due}}.',
-  onBreak: 'On a break',
+  onBreak: 'On a break until {{date}}',
   endBreak: 'End break',
   noBaseline: {
     body: 'Tell Emberset the most you can do in one set, or find out now, and your plan is ready.',

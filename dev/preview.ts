@@ -1,0 +1,59 @@
+import type { AppServices } from '@/services/appServices';
+
+import appConfig from '../app.json';
+import { addSampleData, SAMPLE_ACTIVITIES, type SampleActivity } from './sampleData';
+import { createBrowserAudio } from './standIns/browserAudio';
+import { createBrowserClock } from './standIns/browserClock';
+import { createBrowserSharing } from './standIns/browserSharing';
+import { openBrowserStorage } from './standIns/browserStorage';
+import { createDeviceServices } from './standIns/deviceServices';
+import { createDeviceStore, type DeviceStore } from './standIns/deviceState';
+
+/** What the panel and the Playwright flows control, through `window.preview`. */
+export type Preview = {
+  device: DeviceStore;
+  services: AppServices;
+  /** Moves the clock, as if the app had spent the time in the background. */
+  setTime: (timestamp: number) => void;
+  /** Replaces the stored data. It shows after a reload. */
+  replaceData: (activities?: SampleActivity[]) => Promise<void>;
+};
+
+declare global {
+  var preview: Preview | undefined;
+}
+
+export async function createPreview(): Promise<Preview> {
+  const device = createDeviceStore();
+  const clock = createBrowserClock();
+  const storage = await openBrowserStorage({ isEmpty: false });
+  const services: AppServices = {
+    ...createDeviceServices(device, clock),
+    ...createBrowserSharing(device),
+    appVersion: appConfig.expo.version,
+    openDatabase: storage.openDatabase,
+    keyValueStore: storage.keyValueStore,
+    clock,
+    createId: () => crypto.randomUUID(),
+    audio: createBrowserAudio(),
+    // A computer has no haptics, and a page has no splash screen.
+    haptics: { trigger: () => undefined },
+    hideSplashScreen: () => undefined,
+  };
+
+  return {
+    device,
+    services,
+    setTime: timestamp => {
+      clock.setTime(timestamp);
+      // react-native-web reports this event as a return to the foreground.
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    replaceData: async (activities = SAMPLE_ACTIVITIES) => {
+      await storage.saveData();
+      const { saveData, ...emptyStorage } = await openBrowserStorage({ isEmpty: true });
+      await addSampleData({ ...services, ...emptyStorage }, activities);
+      await saveData();
+    },
+  };
+}

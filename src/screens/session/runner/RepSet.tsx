@@ -1,0 +1,133 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { getCurrentTarget, getCurrentValue, isPrimaryActionLocked } from '@/domain/session/state';
+import { useRuntime } from '@/hooks/useRuntime';
+import { t } from '@/i18n/translate';
+import { Button, BUTTON_IN_ROW, ButtonRow } from '@/ui/Button';
+
+import type { NumberRequestProps } from '../NumberSheet';
+import { useSession, useSessionStore } from '../sessionContext';
+import { SetRing } from './SetRing';
+import { useHandsFreeCounting } from './useHandsFreeCounting';
+
+const PAD_ACTIONS = [{ name: 'activate' }];
+
+/** Counts at touch-down, without the delays of a Pressable. */
+function RepPad({ onCount, children }: { onCount: () => void; children: ReactNode }): ReactNode {
+  const count = useSession(({ state }) => getCurrentValue(state));
+  const goal = useSession(({ state }) => getCurrentTarget(state));
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label={t(goal > 0 ? 'runner.reps.pad' : 'runner.reps.padWithoutGoal', {
+        value: count,
+        goal,
+      })}
+      accessibilityActions={PAD_ACTIONS}
+      onAccessibilityAction={onCount}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={onCount}
+      className="flex-1 select-none"
+    >
+      {children}
+    </View>
+  );
+}
+
+function RepControls({ onRequestNumber }: NumberRequestProps): ReactNode {
+  const { clock } = useRuntime();
+  const store = useSessionStore();
+  const { dispatch, session } = store.getState();
+  const target = useSession(({ state }) => getCurrentTarget(state));
+  const isCounting = useSession(({ state }) => state.phase.name === 'counting');
+  const hasCount = useSession(
+    ({ state }) => state.phase.name === 'counting' && state.phase.count !== null,
+  );
+  const assumesTarget = !hasCount && session.kind === 'train';
+
+  function requestCount(onEntered?: () => void): void {
+    onRequestNumber({
+      title: t('runner.reps.askCount'),
+      initialValue: hasCount ? getCurrentValue(store.getState().state) : target,
+      onSubmit: value => {
+        dispatch({ type: 'enterValue', value });
+        onEntered?.();
+      },
+    });
+  }
+
+  function handleSetDone(): void {
+    const completeSet = (): void => dispatch({ type: 'completeSet' });
+    if (hasCount || assumesTarget) completeSet();
+    else if (!isPrimaryActionLocked(store.getState().state, clock.now())) requestCount(completeSet);
+  }
+
+  return (
+    <View className="gap-2.5 px-screen pb-3">
+      <ButtonRow>
+        <Button
+          label={t('runner.reps.undo')}
+          icon={Undo2}
+          variant="secondary"
+          size="compact"
+          className={BUTTON_IN_ROW}
+          isDisabled={!hasCount}
+          onPress={() => dispatch({ type: 'undoRep' })}
+        />
+        <Button
+          label={t('runner.reps.enter')}
+          icon={Keyboard}
+          variant="secondary"
+          size="compact"
+          className={BUTTON_IN_ROW}
+          isDisabled={!isCounting}
+          onPress={requestCount}
+        />
+      </ButtonRow>
+      <Button
+        label={
+          assumesTarget ? t('runner.reps.setDoneWithTarget', { target }) : t('runner.reps.setDone')
+        }
+        isDisabled={!isCounting}
+        onPress={handleSetDone}
+      />
+    </View>
+  );
+}
+
+type RepSetProps = NumberRequestProps & {
+  /** The first set starts by itself once this is true. */
+  canStart: boolean;
+  isHandsFree: boolean;
+};
+
+export function RepSet({ canStart, isHandsFree, onRequestNumber }: RepSetProps): ReactNode {
+  const dispatch = useSession(session => session.dispatch);
+  const phaseName = useSession(({ state }) => state.phase.name);
+  const { isSensorSilent, isSensorCovered } = useHandsFreeCounting(
+    isHandsFree && phaseName === 'counting',
+  );
+
+  useEffect(() => {
+    if (canStart && phaseName === 'ready') dispatch({ type: 'startSet' });
+  }, [canStart, dispatch, phaseName]);
+
+  function handleCount(): void {
+    // A nose that touches the pad also covers the sensor, which counts that rep.
+    if (!isSensorCovered()) dispatch({ type: 'countRep' });
+  }
+
+  const handsFreeHint = t(isSensorSilent ? 'runner.handsFree.silentHint' : 'runner.handsFree.hint');
+  return (
+    <>
+      <RepPad onCount={handleCount}>
+        <SetRing hint={isHandsFree ? handsFreeHint : t('runner.reps.hint')} />
+      </RepPad>
+      <RepControls onRequestNumber={onRequestNumber} />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { detectRep, INITIAL_REP_DETECTOR } from '@/domain/session/repDetector';
+import { useRuntime } from '@/hooks/useRuntime';
+
+import { useSession } from '../sessionContext';
+
+const SILENCE_TIMEOUT_MS = 10_000;
+
+type HandsFreeCounting = {
+  /** True when the sensor has not read near within the timeout. */
+  isSensorSilent: boolean;
+  isSensorCovered: () => boolean;
+};
+
+/** Counts reps from the proximity sensor while `isListening`. Readings stay in memory. */
+export function useHandsFreeCounting(isListening: boolean): HandsFreeCounting {
+  const { proximitySource } = useRuntime();
+  const dispatch = useSession(session => session.dispatch);
+  const detectorRef = useRef(INITIAL_REP_DETECTOR);
+  const [isSensorSilent, setIsSensorSilent] = useState(false);
+
+  useEffect(() => {
+    if (!isListening) return;
+    const timeout = setTimeout(() => setIsSensorSilent(true), SILENCE_TIMEOUT_MS);
+    const unsubscribe = proximitySource.subscribe(reading => {
+      const { detector, isRep } = detectRep(detectorRef.current, reading);
+      detectorRef.current = detector;
+      if (isRep) dispatch({ type: 'countRep' });
+      if (!reading.isNear) return;
+      clearTimeout(timeout);
+      setIsSensorSilent(false);
+    });
+    return () => {
+      clearTimeout(timeout);
+      unsubscribe();
+      detectorRef.current = INITIAL_REP_DETECTOR;
+      setIsSensorSilent(false);
+    };
+  }, [dispatch, isListening, proximitySource]);
+
+  return {
+    isSensorSilent,
+    isSensorCovered: useCallback(() => detectorRef.current.nearSince !== null, []),
+  };
+}

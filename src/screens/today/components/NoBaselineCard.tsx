@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MethodChart } from '@/components/MethodChart';
+import type { Activity } from '@/domain/activity';
+import { t } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
+import { FeatureCard } from '@/ui/Card';
+import { Text } from '@/ui/Text';
+
+import { ActivityHeading } from './ActivityHeading';
+
+export function NoBaselineCard({ activity }: { activity: Activity }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <FeatureCard className="gap-4">
+      <ActivityHeading activity={activity} overline={t(`common.method.${activity.method}`)} />
+      <View className="opacity-30">
+        <MethodChart method={activity.method} size="small" />
+      </View>
+      <Text color="muted">{t('today.noBaseline.body')}</Text>
+      <Button
+        label={t('today.noBaseline.action')}
+        onPress={() => navigation.navigate('BaselineSetup', { activityId: activity.id })}
+      />
+    </FeatureCard>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import Flame from 'lucide-react-native/icons/flame';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MethodChart } from '@/components/MethodChart';
+import { t } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
+import { FeatureCard } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+export function WelcomeScreen(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            label={t('welcome.add')}
+            icon={Plus}
+            onPress={() => navigation.navigate('ActivityEditor', {})}
+          />
+          <Text variant="caption" color="muted" className="text-center">
+            {t('welcome.privacy')}
+          </Text>
+        </>
+      }
+    >
+      <View className="grow justify-center gap-3">
+        <FeatureCard className="mb-3 gap-2">
+          <View className="flex-row items-center gap-2">
+            <Icon icon={Flame} color="accentText" size="large" />
+            <Text variant="heading">{t('common.appName')}</Text>
+          </View>
+          <View aria-hidden>
+            <MethodChart method="SURGE" size="large" />
+          </View>
+        </FeatureCard>
+        <Text role="heading" variant="display">
+          {t('welcome.title')}
+        </Text>
+        <Text color="muted">{t('welcome.body')}</Text>
+      </View>
+    </Screen>
+  );
+}

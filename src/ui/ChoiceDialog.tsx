@@ -1,0 +1,66 @@
+import { Dialog } from 'heroui-native/dialog';
+import type { ComponentProps, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { ScopedTheme, useUniwind } from 'uniwind';
+
+import { Button } from './Button';
+import { Text } from './Text';
+
+export type Choice = Pick<ComponentProps<typeof Button>, 'label' | 'onPress' | 'variant'>;
+
+type ChoiceDialogProps = {
+  isOpen: boolean;
+  title: string;
+  body: string;
+  choices: Choice[];
+  cancelLabel: string;
+  /** Called before a choice's `onPress`, and on cancel. */
+  onClose: () => void;
+};
+
+export function ChoiceDialog({
+  isOpen,
+  title,
+  body,
+  choices,
+  cancelLabel,
+  onClose,
+}: ChoiceDialogProps): ReactNode {
+  // The portal renders outside this subtree, so the theme is passed along.
+  const { theme } = useUniwind();
+  return (
+    <Dialog isOpen={isOpen} onOpenChange={onClose} className="absolute">
+      <Dialog.Portal unstable_accessibilityContainerViewIsModal>
+        <ScopedTheme theme={theme}>
+          <Dialog.Overlay aria-hidden />
+          <Dialog.Content
+            aria-label={title}
+            isSwipeable={false}
+            className="max-h-[85vh] rounded-sheet border border-border p-0"
+          >
+            <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6 pb-4">
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              <Text color="muted" className="mb-3">
+                {body}
+              </Text>
+              {choices.map(choice => (
+                <Button
+                  key={choice.label}
+                  {...choice}
+                  size="compact"
+                  onPress={() => {
+                    onClose();
+                    choice.onPress();
+                  }}
+                />
+              ))}
+              <Button label={cancelLabel} variant="ghost" size="compact" onPress={onClose} />
+            </ScrollView>
+          </Dialog.Content>
+        </ScopedTheme>
+      </Dialog.Portal>
+    </Dialog>
+  );
+}
