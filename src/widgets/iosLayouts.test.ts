@@ -80,13 +80,13 @@ describe('SessionWidget', () => {
     expect(listBars(tree)).toEqual([]);
   });
 
-  it('marks a completed day with a symbol as well as a color', () => {
-    const content = {
-      ...snapshots.climb.entries[0].content,
-      week: [{ initial: 'M', status: 'done' }],
-    };
-    const tree = renderWidget({ entries: [{ content }] }, 'systemMedium');
-    expect(findNodes(tree, ({ props }) => props.systemName === 'checkmark')).toHaveLength(1);
+  it('marks a completed day and a test day with symbols as well as colors', () => {
+    const [, week] = findNodes(
+      renderWidget(snapshots.test, 'systemMedium'),
+      ({ type }) => type === 'VStackView',
+    );
+    const symbols = findNodes(week, ({ type }) => type === 'ImageView');
+    expect(symbols.map(({ props }) => props.systemName)).toEqual(['checkmark', 'flame.fill']);
   });
 
   it('has a spoken summary', () => {
@@ -117,7 +117,7 @@ describe('SessionWidget', () => {
 
     it('opens Today on the activity', () => {
       const tree = renderWidget(snapshots.climb, widgetFamily);
-      expect(findModifier(tree, 'widgetURL').url).toBe('emberset://today/activity-1');
+      expect(findModifier(tree, 'widgetURL').url).toBe(snapshots.climb.entries[0].content.url);
     });
 
     it('sets the container background that iOS 17 requires', () => {

@@ -1,47 +1,27 @@
-import { drizzle } from 'drizzle-orm/sql-js';
-import initSqlJs from 'sql.js';
-
+import { startRuntime } from '@/application/startRuntime';
 import { buildWidgetSnapshot } from '@/application/widgetSnapshot';
-import { prepareDatabase } from '@/data/prepareDatabase';
-import { INITIAL_PLAN_SETTINGS } from '@/domain/plan/plan';
 
-/** A Wednesday, which is a training day of the default plan. */
-export const SNAPSHOT_DATE = '2027-01-13';
+import { createPhone } from '../support/phone';
+import { addActivity, completeBlock, PLANK, PUSH_UPS } from '../support/training';
+
 export const LONGEST_NAME = 'Single-leg Romanian deadlift hold (left)';
 
-async function buildSnapshot(plans) {
-  const { Database } = await initSqlJs();
-  const database = drizzle(new Database());
-  await prepareDatabase(database);
-  return buildWidgetSnapshot({ database, plans, today: SNAPSHOT_DATE, firstWeekday: 1 });
+async function buildSnapshot(prepareData) {
+  const runtime = await startRuntime((await createPhone()).services);
+  prepareData(runtime);
+  jest.useRealTimers();
+  return buildWidgetSnapshot(runtime.readModelStore.getState());
 }
 
-function buildPlan(activity, settings) {
-  return {
-    activity: {
-      id: 'activity-1',
-      name: 'Push-ups',
-      unit: 'reps',
-      method: 'CLIMB',
-      baseline: 20,
-      ...activity,
-    },
-    settings: { ...INITIAL_PLAN_SETTINGS, ...settings },
-    overrides: [],
-    lastCompletedDate: null,
-    secPerRep: 2.5,
-    defaultRestSec: 60,
-  };
-}
-
-/** Snapshots from the app's own builder, written on SNAPSHOT_DATE in a week that starts on Monday. */
+/** Snapshots that the app writes on Wednesday, 13 January 2027, in a week that starts on Monday. */
 export async function buildSampleSnapshots() {
   return {
-    empty: await buildSnapshot([]),
-    climb: await buildSnapshot([buildPlan()]),
-    surge: await buildSnapshot([
-      buildPlan({ name: LONGEST_NAME, unit: 'seconds', method: 'SURGE', baseline: 900 }),
-    ]),
-    test: await buildSnapshot([buildPlan({}, { currentIndex: INITIAL_PLAN_SETTINGS.blockLength })]),
+    empty: await buildSnapshot(() => {}),
+    climb: await buildSnapshot(runtime => addActivity(runtime, PUSH_UPS)),
+    surge: await buildSnapshot(runtime =>
+      addActivity(runtime, { ...PLANK, name: LONGEST_NAME, baseline: 900 }),
+    ),
+    /** Monday is done and the test is due today. */
+    test: await buildSnapshot(runtime => completeBlock(runtime, addActivity(runtime, PUSH_UPS))),
   };
 }

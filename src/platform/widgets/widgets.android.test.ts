@@ -145,7 +145,7 @@ describe('layout', () => {
   it('opens Today on the activity', async () => {
     expect((await renderSnapshot(snapshots.climb)).props).toMatchObject({
       clickAction: 'OPEN_URI',
-      clickActionData: { uri: 'emberset://today/activity-1' },
+      clickActionData: { uri: snapshots.climb.entries[0].content.url },
     });
   });
 
