@@ -26,5 +26,5 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: { executablePath: findChromium() },
   },
-  webServer: { command: `npx expo serve dev --port ${port}`, port },
+  webServer: { command: `npx expo serve dev/dist --port ${port}`, port },
 });

@@ -20,14 +20,16 @@ export function PreviewShell(): ReactNode {
   return (
     <View className="flex-1 flex-row items-center justify-center gap-8 bg-inset">
       <iframe ref={frameRef} title="Emberset" src={window.location.href} style={PHONE_STYLE} />
-      <ScrollView className="max-h-[94vh] w-88 grow-0" contentContainerClassName="gap-3">
-        {preview && (
-          <Panel
-            preview={preview}
-            onReload={() => frameRef.current?.contentWindow?.location.reload()}
-          />
-        )}
-      </ScrollView>
+      <View className="max-h-[94vh] w-92">
+        <ScrollView contentContainerClassName="gap-3">
+          {preview && (
+            <Panel
+              preview={preview}
+              onReload={() => frameRef.current?.contentWindow?.location.reload()}
+            />
+          )}
+        </ScrollView>
+      </View>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { cx } from 'tailwind-variants';
 
 import { SURFACE_CLASS_NAME } from './Card';
@@ -39,17 +39,18 @@ type ChipRowProps = { children: ReactNode; radioGroupLabel?: string; ref?: Ref<S
 /** Scrolls horizontally across the screen's margins. */
 export function ChipRow({ children, radioGroupLabel, ref }: ChipRowProps): ReactNode {
   return (
-    <ScrollView
-      ref={ref}
-      horizontal
-      role={radioGroupLabel === undefined ? undefined : 'radiogroup'}
-      aria-label={radioGroupLabel}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-screen shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-screen"
-    >
-      {children}
-    </ScrollView>
+    <View className="-mx-screen">
+      <ScrollView
+        ref={ref}
+        horizontal
+        role={radioGroupLabel === undefined ? undefined : 'radiogroup'}
+        aria-label={radioGroupLabel}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-screen"
+      >
+        {children}
+      </ScrollView>
+    </View>
   );
 }

@@ -1,9 +1,9 @@
 import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { ScopedTheme, useUniwind } from 'uniwind';
 
-import { sheetRadius } from './tokens';
-import { usePalette } from './usePalette';
+import { palettes, sheetRadius } from './tokens';
 
 type SheetProps = {
   /** The sheet is open while it has children. */
@@ -21,7 +21,8 @@ type SheetProps = {
 export function Sheet({ children, label, onClose }: SheetProps): ReactNode {
   const sheetRef = useRef<BottomSheetRef>(null);
   const scrollViewRef = useRef<ScrollView>(null);
-  const palette = usePalette();
+  // The sheet's content is mounted outside this subtree, so the theme is passed along.
+  const { theme } = useUniwind();
   const isOpen = Boolean(children);
 
   // The last content stays on screen during the closing animation.
@@ -40,7 +41,7 @@ export function Sheet({ children, label, onClose }: SheetProps): ReactNode {
       initialDetentIndex={0}
       scrollableRef={scrollViewRef}
       cornerRadius={sheetRadius}
-      backgroundColor={palette.surface}
+      backgroundColor={palettes[theme].surface}
       accessibilityOptions={{ paneTitle: label }}
       onDidDismiss={() => {
         setContent(null);
@@ -53,7 +54,7 @@ export function Sheet({ children, label, onClose }: SheetProps): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-3 px-screen pt-8 pb-5"
       >
-        {content}
+        <ScopedTheme theme={theme}>{content}</ScopedTheme>
       </ScrollView>
     </BottomSheet>
   );

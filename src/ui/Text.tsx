@@ -17,7 +17,7 @@ const SCALING_VARIANTS = {
 
 // These sit in charts, tiles and rings of fixed geometry, each of which has a spoken label.
 const FIXED_VARIANTS = {
-  numeral: 'font-extrabold text-numeral tabular-nums',
+  numeral: 'font-extrabold text-numeral tabular-nums tracking-numeral',
   figureLarge: 'font-extrabold text-figure-large',
   figure: 'font-bold text-figure',
   figureLight: 'font-medium text-figure',

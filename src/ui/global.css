@@ -1,64 +1,31 @@
 @import 'tailwindcss' source(none);
 @import 'uniwind';
+/* This precedes HeroUI, because Uniwind makes only the first theme block scopable in a browser. */
+@import './palettes.css';
 @import 'heroui-native/styles';
 
 @source '..';
 
-/* HeroUI's components read the same variables. tokens.ts holds these colors for code. */
-@layer theme {
-  :root {
-    @variant light {
-      --background: #eeeae4;
-      --surface: #fdfcfa;
-      --feature: #1c1917;
-      --inset: #e3ded6;
-      --foreground: #1c1917;
-      --muted: #645e56;
-      --border: #1c191714;
-      --outline: #8c857b;
-      --accent: #c93f12;
-      --accent-foreground: #ffffff;
-      --accent-text: #b0360e;
-      --accent-tint: #f9e4da;
-      --highlight: #f5b83d;
-      --highlight-foreground: #1c1917;
-      --danger: #b3261e;
-      --danger-foreground: #ffffff;
-      --overlay: var(--surface);
-      --backdrop: #1c191766;
-    }
-
-    @variant dark {
-      --background: #141210;
-      --surface: #211e1b;
-      --feature: #211e1b;
-      --inset: #2e2a26;
-      --foreground: #f6f2ec;
-      --muted: #a8a199;
-      --border: #f6f2ec17;
-      --outline: #756e66;
-      --accent: #ff7a3d;
-      --accent-foreground: #1c1917;
-      --accent-text: #ff9463;
-      --accent-tint: #3a2418;
-      --highlight: #f5b83d;
-      --highlight-foreground: #1c1917;
-      --danger: #ff8a80;
-      --danger-foreground: #1c1917;
-      --overlay: var(--surface);
-      --backdrop: #000000a6;
-    }
-  }
-}
-
+/* HeroUI's components use these colors too. */
 @theme inline {
-  --color-feature: var(--feature);
-  --color-inset: var(--inset);
-  --color-outline: var(--outline);
-  --color-accent-text: var(--accent-text);
-  --color-accent-tint: var(--accent-tint);
-  --color-highlight: var(--highlight);
-  --color-highlight-foreground: var(--highlight-foreground);
+  --color-background: var(--palette-background);
+  --color-surface: var(--palette-surface);
+  --color-feature: var(--palette-feature);
+  --color-inset: var(--palette-inset);
+  --color-foreground: var(--palette-foreground);
+  --color-muted: var(--palette-muted);
+  --color-border: var(--palette-border);
+  --color-outline: var(--palette-outline);
+  --color-accent: var(--palette-accent);
+  --color-accent-foreground: var(--palette-accent-foreground);
+  --color-accent-text: var(--palette-accent-text);
+  --color-accent-tint: var(--palette-accent-tint);
+  --color-highlight: var(--palette-highlight);
+  --color-highlight-foreground: var(--palette-highlight-foreground);
+  --color-danger: var(--palette-danger);
+  --color-danger-foreground: var(--palette-danger-foreground);
+  --color-backdrop: var(--palette-backdrop);
+  --color-overlay: var(--palette-surface);
 }
 
 @theme {
@@ -105,6 +72,7 @@
   --text-figure-small: 11px;
   --text-figure-small--line-height: 1.3;
 
+  --tracking-numeral: -2px;
   --tracking-display: -0.8px;
   --tracking-overline: 1px;
 }

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { palettes } from './tokens';
 
-const styleSheet = readFileSync(`${__dirname}/global.css`, 'utf8');
+const styleSheet = readFileSync(`${__dirname}/palettes.css`, 'utf8');
 
 function getLuminance(hexColor) {
   const [red, green, blue] = [1, 3, 5]
@@ -19,11 +19,11 @@ function getContrast(firstColor, secondColor) {
 describe.each(['light', 'dark'])('%s palette', theme => {
   const palette = palettes[theme];
 
-  test('equals the variables in global.css', () => {
+  test('equals the variables in palettes.css', () => {
     const block = styleSheet.split(`@variant ${theme} {`)[1].split('}')[0];
     for (const [name, color] of Object.entries(palette)) {
       const variableName = name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
-      expect(block).toContain(`--${variableName}: ${color.toLowerCase()};`);
+      expect(block).toContain(`--palette-${variableName}: ${color.toLowerCase()};`);
     }
   });
 

@@ -1,4 +1,4 @@
-// global.css declares the same colors for class names; tokens.test.ts keeps the two equal.
+// palettes.css declares the same colors for class names; tokens.test.ts keeps the two equal.
 
 const lightColors = {
   background: '#EEEAE4',
