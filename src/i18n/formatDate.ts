@@ -13,6 +13,16 @@ const DATE_PATTERNS = {
   short: 'EEE d',
   /** 15 */
   day: 'd',
+  /** 15 January 2027 */
+  full: 'd MMMM yyyy',
+  /** 15 Jan */
+  dayAndMonth: 'd MMM',
+  /** January 2027 */
+  monthAndYear: 'MMMM yyyy',
+  /** Friday */
+  weekday: 'EEEE',
+  /** Fri */
+  weekdayShort: 'EEE',
   /** F */
   weekdayInitial: 'EEEEE',
 };

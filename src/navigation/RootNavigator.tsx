@@ -13,7 +13,9 @@ import { useReadModel } from '@/hooks/useReadModel';
 import { useRuntime } from '@/hooks/useRuntime';
 import { ActivityEditorScreen } from '@/screens/activityEditor/ActivityEditorScreen';
 import { BaselineSetupScreen } from '@/screens/baselineSetup/BaselineSetupScreen';
+import { LicensesScreen } from '@/screens/licenses/LicensesScreen';
 import { SessionScreen } from '@/screens/session/SessionScreen';
+import { SessionDetailScreen } from '@/screens/sessionDetail/SessionDetailScreen';
 import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
 import { useIsMotionReduced } from '@/ui/motion';
 import { usePalette } from '@/ui/usePalette';
@@ -56,6 +58,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Home" component={Home} />
         <Stack.Screen name="ActivityEditor" component={ActivityEditorScreen} />
         <Stack.Screen name="BaselineSetup" component={BaselineSetupScreen} />
+        <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
         {/* On iOS 26 the back swipe covers the whole screen by default, where it would compete with the pad and the dial. */}
         <Stack.Screen
           name="Session"

@@ -14,4 +14,6 @@ export type RootStackParamList = {
   BaselineSetup: { activityId: string };
   /** The runner and Finish for the active session. */
   Session: undefined;
+  SessionDetail: { sessionId: string };
+  Licenses: undefined;
 };

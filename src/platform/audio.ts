@@ -3,15 +3,7 @@ import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-aud
 import type { Cue } from '@/domain/session/cues';
 import type { Audio } from '@/services/feedback';
 
-import goal from '../../assets/sounds/goal.wav';
-import one from '../../assets/sounds/one.wav';
-import pastGoal from '../../assets/sounds/past-goal.wav';
-import rep from '../../assets/sounds/rep.wav';
-import sessionDone from '../../assets/sounds/session-done.wav';
-import setDone from '../../assets/sounds/set-done.wav';
-import setStart from '../../assets/sounds/set-start.wav';
-import three from '../../assets/sounds/three.wav';
-import two from '../../assets/sounds/two.wav';
+import { SOUND_ASSETS } from '../../assets/sounds';
 
 // A rep can start before the previous rep's clip ends, and a player has one playback position.
 const REP_PLAYER_COUNT = 3;
@@ -38,15 +30,15 @@ export function createAudio(): Audio {
   }).catch(console.warn);
 
   const playerPools: Record<Cue, PlayerPool> = {
-    rep: createPlayerPool(rep, REP_PLAYER_COUNT),
-    pastGoal: createPlayerPool(pastGoal, REP_PLAYER_COUNT),
-    goal: createPlayerPool(goal),
-    setStart: createPlayerPool(setStart),
-    setDone: createPlayerPool(setDone),
-    sessionDone: createPlayerPool(sessionDone),
-    three: createPlayerPool(three),
-    two: createPlayerPool(two),
-    one: createPlayerPool(one),
+    rep: createPlayerPool(SOUND_ASSETS.rep, REP_PLAYER_COUNT),
+    pastGoal: createPlayerPool(SOUND_ASSETS.pastGoal, REP_PLAYER_COUNT),
+    goal: createPlayerPool(SOUND_ASSETS.goal),
+    setStart: createPlayerPool(SOUND_ASSETS.setStart),
+    setDone: createPlayerPool(SOUND_ASSETS.setDone),
+    sessionDone: createPlayerPool(SOUND_ASSETS.sessionDone),
+    three: createPlayerPool(SOUND_ASSETS.three),
+    two: createPlayerPool(SOUND_ASSETS.two),
+    one: createPlayerPool(SOUND_ASSETS.one),
   };
 
   async function playCue(cue: Cue): Promise<void> {

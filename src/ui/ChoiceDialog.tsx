@@ -1,12 +1,19 @@
 import { Dialog } from 'heroui-native/dialog';
 import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { ScopedTheme, useUniwind } from 'uniwind';
 
 import { Button } from './Button';
 import { Text } from './Text';
+import { durationsMs } from './tokens';
 
-export type Choice = Pick<ComponentProps<typeof Button>, 'label' | 'onPress' | 'variant'>;
+const FADE_ANIMATION = {
+  entering: FadeIn.duration(durationsMs.medium),
+  exiting: FadeOut.duration(durationsMs.fast),
+};
+
+type Choice = Pick<ComponentProps<typeof Button>, 'label' | 'onPress' | 'variant'>;
 
 type ChoiceDialogProps = {
   isOpen: boolean;
@@ -36,7 +43,8 @@ export function ChoiceDialog({
           <Dialog.Content
             aria-label={title}
             isSwipeable={false}
-            className="max-h-[85vh] rounded-sheet border border-border p-0"
+            className="max-h-[85vh] rounded-sheet border border-border bg-surface p-0"
+            animation={FADE_ANIMATION}
           >
             <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6 pb-4">
               <Text role="heading" variant="title">
