@@ -19,6 +19,8 @@ type ChoiceDialogProps = {
   isOpen: boolean;
   title: string;
   body: string;
+  /** Details between the body and the choices. */
+  children?: ReactNode;
   choices: Choice[];
   cancelLabel: string;
   /** Called before a choice's `onPress`, and on cancel. */
@@ -29,6 +31,7 @@ export function ChoiceDialog({
   isOpen,
   title,
   body,
+  children,
   choices,
   cancelLabel,
   onClose,
@@ -53,6 +56,7 @@ export function ChoiceDialog({
               <Text color="muted" className="mb-3">
                 {body}
               </Text>
+              {children}
               {choices.map(choice => (
                 <Button
                   key={choice.label}
