@@ -19,6 +19,12 @@ const DATE_PATTERNS = {
   dayAndMonth: 'd MMM',
   /** January 2027 */
   monthAndYear: 'MMMM yyyy',
+  /** Jan 2027 */
+  monthShortAndYear: 'MMM yyyy',
+  /** 15 Jan 2027 */
+  fullShort: 'd MMM yyyy',
+  /** January */
+  monthName: 'MMMM',
   /** Friday */
   weekday: 'EEEE',
   /** Fri */

@@ -23,6 +23,11 @@ const FIXED_VARIANTS = {
   figureLight: 'font-medium text-figure',
   figureSmall: 'font-extrabold text-figure-small',
   figureSmallLight: 'font-medium text-figure-small',
+  shareNumeral: 'font-extrabold text-share-numeral tracking-numeral',
+  shareTitle: 'font-extrabold text-share-title',
+  shareLabel: 'font-extrabold text-share-label',
+  shareCaption: 'font-medium text-share-caption',
+  shareOverline: 'font-extrabold text-figure tracking-overline uppercase',
 };
 
 const VARIANTS = { ...SCALING_VARIANTS, ...FIXED_VARIANTS };
@@ -53,7 +58,8 @@ export function Text({
   return (
     <NativeText
       className={cx(VARIANTS[variant], COLORS[color], className)}
-      maxFontSizeMultiplier={variant in FIXED_VARIANTS ? 1 : MAX_FONT_SCALE}
+      allowFontScaling={!(variant in FIXED_VARIANTS)}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
     />
   );

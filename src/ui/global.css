@@ -71,6 +71,14 @@
   --text-figure--line-height: 1.3;
   --text-figure-small: 11px;
   --text-figure-small--line-height: 1.3;
+  --text-share-numeral: 140px;
+  --text-share-numeral--line-height: 1.15;
+  --text-share-title: 28px;
+  --text-share-title--line-height: 1.3;
+  --text-share-label: 22px;
+  --text-share-label--line-height: 1.3;
+  --text-share-caption: 18px;
+  --text-share-caption--line-height: 1.4;
 
   --tracking-numeral: -2px;
   --tracking-display: -0.8px;
