@@ -31,10 +31,12 @@ async function emulatePhone(page, { width, height, insets, textScale }) {
   await cdpSessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize({ width, height });
   // Text sizes are in rem and all other sizes in px, so this scales the text alone.
-  await page.evaluate(
-    scale => (document.documentElement.style.fontSize = `${scale * 100}%`),
-    textScale,
-  );
+  await page.evaluate(scale => {
+    const { style } = document.documentElement;
+    style.fontSize = `${scale * 100}%`;
+    // react-native-web ignores maxFontSizeMultiplier, which limits display text to 150%.
+    style.setProperty('--text-display', 'min(2rem, 48px)');
+  }, textScale);
 }
 
 async function applyTheme(page, colorScheme) {

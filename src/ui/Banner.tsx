@@ -25,7 +25,7 @@ export function Banner({
   useAnnouncement(title);
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-1 rounded-input bg-accent-tint py-1 pr-2 pl-3.5">
-      <View className="min-h-touch grow basis-40 flex-row items-center gap-2.5 py-1.5">
+      <View className="min-h-touch grow basis-32 flex-row items-center gap-2.5 py-1.5">
         <Icon icon={icon} color={isError ? 'danger' : 'accentText'} />
         <View className="flex-1">
           <Text variant="captionStrong" color={isError ? 'danger' : 'foreground'}>

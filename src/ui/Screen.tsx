@@ -41,7 +41,7 @@ export function Screen({ children, header, footer, hasTabBar }: ScreenProps): Re
         >
           {children}
         </ScrollView>
-        {footer && <View className="gap-2.5 px-screen pb-3">{footer}</View>}
+        {footer && <View className="gap-2.5 px-screen pt-2 pb-3">{footer}</View>}
       </KeyboardAvoidingView>
     </ScreenFrame>
   );

@@ -4,6 +4,9 @@ import { cx } from 'tailwind-variants';
 
 export const MAX_FONT_SCALE = 2;
 
+/** Display text is large already; beyond this scale, one word no longer fits a small phone. */
+const MAX_DISPLAY_FONT_SCALE = 1.5;
+
 const SCALING_VARIANTS = {
   display: 'font-extrabold text-display tracking-display',
   title: 'font-extrabold text-title',
@@ -17,7 +20,7 @@ const SCALING_VARIANTS = {
 
 // These sit in charts, tiles and rings of fixed geometry, each of which has a spoken label.
 const FIXED_VARIANTS = {
-  numeral: 'font-extrabold text-numeral tabular-nums tracking-numeral',
+  numeral: 'font-extrabold text-numeral tracking-numeral',
   figureLarge: 'font-extrabold text-figure-large',
   figure: 'font-bold text-figure',
   figureLight: 'font-medium text-figure',
@@ -59,7 +62,7 @@ export function Text({
     <NativeText
       className={cx(VARIANTS[variant], COLORS[color], className)}
       allowFontScaling={!(variant in FIXED_VARIANTS)}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
       {...props}
     />
   );

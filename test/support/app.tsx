@@ -3,6 +3,8 @@ import { AppState } from 'react-native';
 
 import { App } from '@/App';
 
+import { dropTimers } from './phone';
+
 // These drive the rendered app as a user would: by role and label.
 
 let appStateListeners = new Set();
@@ -25,7 +27,7 @@ export async function launchApp(phone) {
 
 /** Ends the process without running its pending timers. */
 export function killApp() {
-  jest.clearAllTimers();
+  dropTimers();
   screen.unmount();
 }
 

@@ -117,3 +117,11 @@ export function selectRows(phone, query) {
     Object.fromEntries(result.columns.map((column, index) => [column, row[index]])),
   );
 }
+
+/** Drops the pending timers, as the end of the process does. */
+export function dropTimers() {
+  // clearAllTimers also resets the fake clock.
+  const now = Date.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(now);
+}

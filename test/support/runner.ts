@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, chooseOption, pressButton, typeText } from './app';
 
@@ -57,4 +57,18 @@ export async function submitNumber(label, text) {
 /** The spoken summary of a planned session's chart. */
 export function getPlannedSets() {
   return screen.getByRole('img', { name: /^Set 1: .* rest/ }).props['aria-label'].split('. ');
+}
+
+export function setSensorCovered(phone, isSensorCovered) {
+  act(() => phone.device.setState({ isSensorCovered }));
+}
+
+/** Covers the sensor for 200 ms and uncovers it for 800 ms, `repCount` times. */
+export async function coverSensor(phone, repCount) {
+  for (let index = 0; index < repCount; index += 1) {
+    setSensorCovered(phone, true);
+    await advanceTime(200);
+    setSensorCovered(phone, false);
+    await advanceTime(800);
+  }
 }

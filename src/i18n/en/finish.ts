@@ -5,6 +5,7 @@ export const finish = {
   ratingQuestion: 'How did it feel?',
   ratingStep: 'load {{step}}',
   ratingNoStep: 'same load',
+  ratingRequired: 'Choose Easy, Good or Hard first.',
   done: 'Done',
   takeDayOff: 'Take {{date}} off',
   takeDayOffHint: 'This session was due then',

@@ -20,6 +20,7 @@ import { joinParts } from '@/i18n/formatAmount';
 import { formatDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
+import { FieldError } from '@/ui/FieldError';
 import { IconTile } from '@/ui/IconTile';
 import { ListGroup } from '@/ui/ListGroup';
 import { Screen } from '@/ui/Screen';
@@ -29,12 +30,10 @@ import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import type { NumberRequestProps } from '../NumberSheet';
 import { useSession } from '../sessionContext';
-import { LowerResultDialog, TooLowDialog } from './BaselineDialogs';
+import { BaselineDialog } from './BaselineDialog';
 import { RatingPicker } from './RatingPicker';
 import { ResultCard } from './ResultCard';
 import { UpNextCard } from './UpNextCard';
-
-const PLAN_KEPT: Outcome = { type: 'planKept' };
 
 type FinishViewProps = NumberRequestProps & {
   onReturnHome: () => void;
@@ -52,6 +51,7 @@ export function FinishView({ onRequestNumber, onReturnHome, onLeave }: FinishVie
   const { activityId, kind } = session;
   const title = t(`finish.title.${kind}`);
   const outcome = getProposedOutcome(state);
+  const isUnrated = kind === 'train' && outcome === null;
   const earlyDueDate = kind === 'max' ? null : getEarlyDueDate(plan, today, session.date);
   useAnnouncement(title);
 
@@ -101,12 +101,11 @@ export function FinishView({ onRequestNumber, onReturnHome, onLeave }: FinishVie
       footer={
         <>
           <WriteErrorBanner onRetry={retryWrite && (isClosed ? retryWrite : handleDone)} />
-          <UpNextCard nextPlan={outcome && applyCompletion(plan, buildCompletion(outcome))} />
-          <Button
-            label={t('finish.done')}
-            isDisabled={kind === 'train' && outcome === null}
-            onPress={handleDone}
+          <FieldError
+            message={isAsking && isUnrated ? t('finish.ratingRequired') : null}
+            className="text-center"
           />
+          <Button label={t('finish.done')} onPress={handleDone} />
         </>
       }
     >
@@ -124,19 +123,14 @@ export function FinishView({ onRequestNumber, onReturnHome, onLeave }: FinishVie
           />
         </ListGroup>
       )}
-      {outcome ? (
-        <LowerResultDialog
+      <UpNextCard nextPlan={outcome && applyCompletion(plan, buildCompletion(outcome))} />
+      {kind !== 'train' && (
+        <BaselineDialog
           isOpen={isAsking}
           proposedOutcome={outcome}
           onChoose={completeWith}
-          onClose={() => setIsAsking(false)}
-        />
-      ) : (
-        <TooLowDialog
-          isOpen={isAsking}
-          onRetry={() => completeWith(PLAN_KEPT, restartSession)}
-          onEnterNumber={() => completeWith(PLAN_KEPT, openBaselineSetup)}
-          onPostpone={() => completeWith(PLAN_KEPT)}
+          onRetry={() => completeWith({ type: 'planKept' }, restartSession)}
+          onEnterNumber={() => completeWith({ type: 'planKept' }, openBaselineSetup)}
           onClose={() => setIsAsking(false)}
         />
       )}

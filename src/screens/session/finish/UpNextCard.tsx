@@ -34,7 +34,7 @@ type CardContentProps = { overline: string; headline?: string; detail: string; c
 
 function CardContent({ overline, headline, detail, chart }: CardContentProps): ReactNode {
   return (
-    <Card className="py-3">
+    <Card className="mt-auto py-3">
       <View accessible aria-live="polite" className="min-h-15 flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="overline" color="muted">

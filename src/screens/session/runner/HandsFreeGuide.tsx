@@ -33,7 +33,7 @@ export function HandsFreeGuide(): ReactNode {
           {t('runner.handsFree.guidePrivacy')}
         </Text>
       </ScrollView>
-      <View className="gap-2.5 px-screen pb-3">
+      <View className="gap-2.5 px-screen pt-2 pb-3">
         <WriteErrorBanner onRetry={retryWrite} />
         <Button
           label={t('runner.handsFree.guideDecline')}

@@ -15,7 +15,7 @@ import { RestCard } from './RestCard';
 import { RestDial } from './RestDial';
 import { useDiameter } from './useDiameter';
 
-const DIAL_LIMITS = { max: 310, horizontalMargin: 64, verticalMargin: 40 };
+const DIAL_LIMITS = { min: 180, max: 320, widthRatio: 0.8, heightRatio: 0.85 };
 const STEP = { count: REST_STEP_SEC };
 
 export function RestView({ onRequestNumber }: NumberRequestProps): ReactNode {
@@ -36,7 +36,7 @@ export function RestView({ onRequestNumber }: NumberRequestProps): ReactNode {
       <ScrollView
         alwaysBounceVertical={false}
         className="flex-1"
-        contentContainerClassName="grow gap-3 px-screen py-2.5"
+        contentContainerClassName="grow gap-2 px-screen pt-2.5"
       >
         <AlertBanner />
         <View onLayout={onLayout} className="min-h-56 grow">
@@ -65,7 +65,7 @@ export function RestView({ onRequestNumber }: NumberRequestProps): ReactNode {
         </View>
         <RestCard onRequestNumber={onRequestNumber} />
       </ScrollView>
-      <View className="px-screen pb-3">
+      <View className="px-screen pt-2.5 pb-3">
         <Button
           label={t('runner.rest.skip')}
           icon={SkipForward}

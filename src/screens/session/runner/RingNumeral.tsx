@@ -11,11 +11,12 @@ type RingNumeralProps = { text: string; diameter: number; color?: TextColor };
 
 /** The count or time in the middle of a ring, sized to fit it. */
 export function RingNumeral({ text, diameter, color }: RingNumeralProps): ReactNode {
-  const fontSize = Math.max(1, diameter * (FONT_SIZE_RATIOS[text.length] ?? MIN_FONT_SIZE_RATIO));
+  const fontSize = diameter * (FONT_SIZE_RATIOS[text.length] ?? MIN_FONT_SIZE_RATIO);
   return (
     <Text
       variant="numeral"
       color={color}
+      className="tabular-nums"
       style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
     >
       {text}

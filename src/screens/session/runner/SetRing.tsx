@@ -22,8 +22,8 @@ import { ProgressRing } from './ProgressRing';
 import { RingNumeral } from './RingNumeral';
 import { useDiameter } from './useDiameter';
 
-// The margins leave room for the flames.
-const RING_LIMITS = { max: 280, horizontalMargin: 104, verticalMargin: 56 };
+// The ratios leave room for the flames.
+const RING_LIMITS = { min: 132, max: 290, widthRatio: 0.7, heightRatio: 0.68 };
 const PULSE_SCALE = 0.08;
 
 function Pulse({ trigger, children }: { trigger: number; children: ReactNode }): ReactNode {
@@ -73,9 +73,9 @@ function Hint({ hint }: { hint: string }): ReactNode {
   const pastGoalText = excess > 0 ? t('runner.pastGoal', { count: excess }) : null;
   useAnnouncement(pastGoalText);
   return (
-    <View className="min-h-16 px-8 pb-3">
+    <View className="min-h-16 justify-center px-screen pb-2">
       <Text
-        variant={pastGoalText ? 'title' : 'body'}
+        variant={pastGoalText ? 'heading' : 'body'}
         color={pastGoalText ? 'highlight' : 'muted'}
         className="text-center"
       >
@@ -110,7 +110,7 @@ export function SetRing({ hint }: { hint: string }): ReactNode {
   return (
     <View className="flex-1">
       <View onLayout={onLayout} className="flex-1">
-        <View className="absolute inset-0 items-center justify-center pt-[4%]">
+        <View className="absolute inset-0 items-center justify-center pt-[10%]">
           <View
             className="items-center justify-center"
             style={{ width: diameter, height: diameter }}
