@@ -1,1 +1,40 @@
-export const settings = {} as const;
+export const settings = {
+  sessionSection: 'During a session',
+  sound: 'Sound',
+  haptics: 'Haptics',
+  voice: 'Voice countdown',
+  reduceMotion: 'Reduce motion',
+  reduceMotionBySystem: 'Already on in your phone’s settings',
+  rest: {
+    title: 'Default rest',
+    description: 'Every planned rest grows or shrinks with it.',
+    presets: 'Common rests',
+    decrease: '{{count}} seconds less',
+    increase: '{{count}} seconds more',
+    done: 'Done',
+    examples: {
+      climbReps: 'Climb, reps',
+      climbHolds: 'Climb, holds',
+      surgeWork: 'Surge, work sets',
+      surgeRecovery: 'Surge, recovery sets',
+    },
+  },
+  dataSection: 'Your data',
+  deleteAll: {
+    action: 'Delete all data',
+    title: 'Delete all data?',
+    body: 'Every activity, plan, session and setting on this phone is deleted. This cannot be undone, so export first if you may want them back.',
+    confirm: 'Delete everything',
+  },
+  aboutSection: 'About',
+  version: 'Version',
+  privacy: 'No account, no ads, no tracking.',
+  licenses: {
+    title: 'Licenses',
+    introduction: 'Emberset is built with the work of these projects.',
+    assetSection: 'Type and voice',
+    softwareSection: 'Software',
+    sharedLicense: '{{license}} · {{count}} packages',
+    otherPackages: 'Also covers {{names}}.',
+  },
+} as const;

@@ -1,5 +1,37 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState, type ReactNode } from 'react';
+
+import { t } from '@/i18n/translate';
+import { IconButton } from '@/ui/IconButton';
+import { NavigationBar } from '@/ui/NavigationBar';
+import { Screen } from '@/ui/Screen';
+import { SectionLabel } from '@/ui/SectionLabel';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+
+import { NoticeDetail, type Notice } from './components/NoticeDetail';
+import { NoticeList } from './components/NoticeList';
+import notices from './notices.json';
 
 export function LicensesScreen(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const [openNotice, setOpenNotice] = useState<Notice | null>(null);
+  const closeSheet = (): void => setOpenNotice(null);
+  const backButton = (
+    <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
+  );
+
+  return (
+    <Screen header={<NavigationBar title={t('settings.licenses.title')} leading={backButton} />}>
+      <Text color="muted">{t('settings.licenses.introduction')}</Text>
+      <SectionLabel label={t('settings.licenses.assetSection')} />
+      <NoticeList notices={notices.assets} onOpen={setOpenNotice} />
+      <SectionLabel label={t('settings.licenses.softwareSection')} />
+      <NoticeList notices={notices.packages} onOpen={setOpenNotice} />
+      <Sheet label={openNotice?.names[0] ?? ''} onClose={closeSheet}>
+        {openNotice && <NoticeDetail notice={openNotice} onClose={closeSheet} />}
+      </Sheet>
+    </Screen>
+  );
 }

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MethodChart } from '@/components/MethodChart';
+import { RestoreDialog } from '@/components/restore/RestoreDialog';
+import { useRestore } from '@/components/restore/useRestore';
 import { t } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { FeatureCard } from '@/ui/Card';
@@ -12,8 +14,11 @@ import { Icon } from '@/ui/Icon';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
+import { RestoreButton } from './RestoreButton';
+
 export function WelcomeScreen(): ReactNode {
   const navigation = useNavigation();
+  const restore = useRestore();
   return (
     <Screen
       footer={
@@ -21,8 +26,10 @@ export function WelcomeScreen(): ReactNode {
           <Button
             label={t('welcome.add')}
             icon={Plus}
+            isDisabled={restore.isBusy}
             onPress={() => navigation.navigate('ActivityEditor', {})}
           />
+          <RestoreButton restore={restore} />
           <Text variant="caption" color="muted" className="text-center">
             {t('welcome.privacy')}
           </Text>
@@ -44,6 +51,7 @@ export function WelcomeScreen(): ReactNode {
         </Text>
         <Text color="muted">{t('welcome.body')}</Text>
       </View>
+      <RestoreDialog restore={restore} />
     </Screen>
   );
 }
