@@ -1,0 +1,69 @@
+import {
+  dumpTables,
+  exportText,
+  restoreText,
+  startPhone,
+  VERSION_1_EXPORT,
+} from '../../test/support/backup';
+import { failWrites } from '../../test/support/phone';
+import { deleteAllData } from './deleteAllData';
+
+async function startPhoneWithData() {
+  const device = await startPhone();
+  await restoreText(device.runtime, VERSION_1_EXPORT);
+  return device;
+}
+
+test('empties every table', async () => {
+  const { phone, runtime } = await startPhoneWithData();
+
+  deleteAllData(runtime);
+
+  expect(Object.values(dumpTables(phone))).toEqual([[], [], [], [], [], []]);
+});
+
+test('clears the preferences and the pace', async () => {
+  const { phone, runtime } = await startPhoneWithData();
+
+  deleteAllData(runtime);
+
+  expect(phone.storedValues.size).toBe(0);
+  expect(runtime.readModelStore.getState().preferences.defaultRestSec).toBe(60);
+});
+
+test('cancels the reminders and the rest alert', async () => {
+  const { phone, runtime } = await startPhoneWithData();
+  phone.device.setState({ reminders: [{ at: 1 }], restAlert: { at: 1 } });
+
+  deleteAllData(runtime);
+
+  expect(phone.device.getState()).toMatchObject({ reminders: [], restAlert: null });
+});
+
+test('deletes a temporary export', async () => {
+  const device = await startPhoneWithData();
+  await exportText(device);
+
+  deleteAllData(device.runtime);
+
+  expect(device.phone.temporaryFiles.size).toBe(0);
+});
+
+test('leaves no deleted text in the database file', async () => {
+  const { phone, runtime } = await startPhoneWithData();
+
+  deleteAllData(runtime);
+
+  expect(Buffer.from(phone.sqlite.export()).includes('Push-ups')).toBe(false);
+});
+
+test('keeps the preferences when the records cannot be deleted', async () => {
+  const { phone, runtime } = await startPhoneWithData();
+  const expectedValues = new Map(phone.storedValues);
+  const allowWrites = failWrites(phone);
+
+  expect(() => deleteAllData(runtime)).toThrow();
+
+  allowWrites();
+  expect(phone.storedValues).toEqual(expectedValues);
+});

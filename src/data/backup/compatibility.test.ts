@@ -1,0 +1,61 @@
+import { readFileSync } from 'node:fs';
+
+import { findActiveSession } from '@/data/activeSession';
+
+import {
+  dumpTables,
+  exportText,
+  restoreText,
+  startPhone,
+  VERSION_1_EXPORT,
+} from '../../../test/support/backup';
+import { createPhone, selectRows } from '../../../test/support/phone';
+
+// The fixtures were written by version 1.0.0 from the same data. Never regenerate them.
+
+const databaseBytes = readFileSync('test/fixtures/database-v1.sqlite');
+const FIXTURE_TIME = '2027-01-13T10:05';
+const { activities, baselineEntries, sessions, preferences } = JSON.parse(VERSION_1_EXPORT);
+
+describe('a version 1 database', () => {
+  test('keeps every stored value through the migrations', async () => {
+    const storedTables = dumpTables(await createPhone({ databaseBytes }));
+
+    const { phone } = await startPhone({ databaseBytes, time: FIXTURE_TIME });
+
+    expect(storedTables.set_results).toHaveLength(44);
+    expect(dumpTables(phone)).toMatchObject(storedTables);
+    expect(selectRows(phone, 'pragma foreign_key_check')).toEqual([]);
+  });
+
+  test('resumes its active session', async () => {
+    const { runtime } = await startPhone({ databaseBytes, time: FIXTURE_TIME });
+
+    expect(findActiveSession(runtime.database)).toMatchObject({
+      results: [{ actual: 15 }],
+      phase: { name: 'counting', count: 4 },
+    });
+  });
+
+  test('exports every record except the active session', async () => {
+    const device = await startPhone({ databaseBytes, time: FIXTURE_TIME });
+
+    const exported = JSON.parse(await exportText(device));
+
+    expect(exported).toMatchObject({ activities, baselineEntries, sessions });
+  });
+});
+
+test('a version 1 export restores every record and preference', async () => {
+  const device = await startPhone();
+
+  await restoreText(device.runtime, VERSION_1_EXPORT);
+
+  expect(sessions).toHaveLength(10);
+  expect(JSON.parse(await exportText(device))).toMatchObject({
+    activities,
+    baselineEntries,
+    sessions,
+    preferences,
+  });
+});
