@@ -32,21 +32,24 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text variant="label" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
+      {/* With large text, the value moves below a title that has no subtitle. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className={subtitle === undefined ? 'shrink grow' : 'flex-1'}>
+          <Text variant="label" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
           <Text variant="caption" color="muted">
-            {subtitle}
+            {value}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text variant="caption" color="muted">
-          {value}
-        </Text>
-      )}
     </>
   );
 
