@@ -28,9 +28,11 @@ test('Settings, the default rest and Licenses', async ({ page }) => {
   await openSettings(page);
   await checkScreen(page, 'settings');
   await pressButton(page, /^Default rest/);
-  await chooseOption(page, '90 s');
+  await chooseOption(page, '90');
   await checkScreen(page, 'settings-rest');
   await pressButton(page, 'Done');
+  await page.getByText('No account, no ads, no tracking.').scrollIntoViewIfNeeded();
+  await checkScreen(page, 'settings-about');
   await pressButton(page, 'Licenses');
   await checkScreen(page, 'licenses');
   await pressButton(page, /^expo,/);

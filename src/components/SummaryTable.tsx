@@ -15,11 +15,11 @@ export function SummaryTable({ rows }: { rows: SummaryRow[] }): ReactNode {
           key={key}
           accessible
           className={cx(
-            'flex-row flex-wrap items-baseline justify-between gap-x-3 py-2.5',
+            'flex-row flex-wrap items-baseline gap-x-3 py-2.5',
             index > 0 && 'border-t border-border',
           )}
         >
-          <Text className="shrink">{label}</Text>
+          <Text className="grow basis-32">{label}</Text>
           <Text variant="label" className="tabular-nums">
             {value}
           </Text>

@@ -36,8 +36,8 @@ test('with Sound off, a session plays only the voice', async () => {
   expect(phone.playedCues).toEqual(['three', 'two', 'one']);
 });
 
-test('with Voice countdown off, a session plays only the sounds', async () => {
-  const phone = await startSetAfterToggling('Voice countdown');
+test('with Voice off, a session plays only the sounds', async () => {
+  const phone = await startSetAfterToggling(/^Voice/);
 
   expect(phone.playedCues).toEqual(['setStart', 'rep']);
 });
@@ -87,7 +87,7 @@ describe('the default rest', () => {
   test('sets the rests of the next session', async () => {
     await openRestSheet();
 
-    await chooseOption('90 s');
+    await chooseOption('90');
     await pressButton('5 seconds more');
     await pressButton('Done');
 
@@ -101,7 +101,7 @@ describe('the default rest', () => {
   test('shows the rest of each kind of set', async () => {
     await openRestSheet();
 
-    await chooseOption('120 s');
+    await chooseOption('120');
 
     expect(screen.root).toHaveTextContent(
       /Climb, reps120 sClimb, holds90 sSurge, work sets90 sSurge, recovery sets40 s/,
@@ -111,7 +111,7 @@ describe('the default rest', () => {
   test('stops at 180 seconds', async () => {
     await openRestSheet();
 
-    await chooseOption('180 s');
+    await chooseOption('180');
 
     expect(screen.getByRole('button', { name: '5 seconds more' })).toBeDisabled();
   });
@@ -119,7 +119,7 @@ describe('the default rest', () => {
   test('stops at 15 seconds', async () => {
     await openRestSheet();
 
-    await chooseOption('30 s');
+    await chooseOption('30');
     for (let index = 0; index < 4; index += 1) await pressButton('5 seconds less');
 
     expect(screen.getByRole('button', { name: 'Default rest, 15 s' })).toBeOnTheScreen();

@@ -22,8 +22,8 @@ function replaceValue(path, value) {
 }
 
 test.each([
-  ['an empty file', '', 'That file is incomplete'],
-  ['a truncated export', VERSION_1_EXPORT.slice(0, -1), 'That file is incomplete'],
+  ['an empty file', '', 'That file is cut off or damaged'],
+  ['a truncated export', VERSION_1_EXPORT.slice(0, -1), 'That file is cut off or damaged'],
   ['a CSV file', 'date,reps\n2027-01-13,20', 'That is not an Emberset export'],
   ['the JSON of another app', '{"formatVersion":1}', 'That is not an Emberset export'],
   ['JSON that is not an object', 'null', 'That is not an Emberset export'],

@@ -36,8 +36,8 @@ export const backup = {
       reason: 'Emberset restores files of up to {{megabytes}} MB.',
     },
     damaged: {
-      title: 'That file is incomplete',
-      reason: 'It is cut off or damaged. Copy it to this phone again, or make a new export.',
+      title: 'That file is cut off or damaged',
+      reason: 'Copy it to this phone again, or make a new export.',
     },
     foreign: {
       title: 'That is not an Emberset export',

@@ -20,22 +20,7 @@ export function WelcomeScreen(): ReactNode {
   const navigation = useNavigation();
   const restore = useRestore();
   return (
-    <Screen
-      footer={
-        <>
-          <Button
-            label={t('welcome.add')}
-            icon={Plus}
-            isDisabled={restore.isBusy}
-            onPress={() => navigation.navigate('ActivityEditor', {})}
-          />
-          <RestoreButton restore={restore} />
-          <Text variant="caption" color="muted" className="text-center">
-            {t('welcome.privacy')}
-          </Text>
-        </>
-      }
-    >
+    <Screen>
       <View className="grow justify-center gap-3">
         <FeatureCard className="mb-3 gap-2">
           <View className="flex-row items-center gap-2">
@@ -50,6 +35,18 @@ export function WelcomeScreen(): ReactNode {
           {t('welcome.title')}
         </Text>
         <Text color="muted">{t('welcome.body')}</Text>
+      </View>
+      <View className="gap-1.5">
+        <Button
+          label={t('welcome.add')}
+          icon={Plus}
+          isDisabled={restore.isBusy}
+          onPress={() => navigation.navigate('ActivityEditor', {})}
+        />
+        <RestoreButton restore={restore} />
+        <Text variant="caption" color="muted" className="text-center">
+          {t('welcome.privacy')}
+        </Text>
       </View>
       <RestoreDialog restore={restore} />
     </Screen>

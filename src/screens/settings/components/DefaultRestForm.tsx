@@ -5,17 +5,17 @@ import { View } from 'react-native';
 
 import { SummaryTable } from '@/components/SummaryTable';
 import { DEFAULT_REST_RANGE_SEC, REST_STEP_SEC } from '@/domain/plan/targets';
-import { formatAmount, formatSpokenAmount } from '@/i18n/formatAmount';
+import { formatSpokenAmount } from '@/i18n/formatAmount';
 import { t } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
-import { Chip, ChipRow } from '@/ui/Chip';
 import { IconButton } from '@/ui/IconButton';
+import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { listRestExamples } from '../restExamples';
 
-const PRESETS_SEC = [30, 45, 60, 90, 120, 180];
+const PRESETS = ['30', '60', '90', '120', '180'].map(value => ({ value, label: value }));
 
 type DefaultRestFormProps = {
   restSec: number;
@@ -55,16 +55,12 @@ export function DefaultRestForm({ restSec, onChange, onDone }: DefaultRestFormPr
           onPress={() => onChange(restSec + REST_STEP_SEC)}
         />
       </View>
-      <ChipRow radioGroupLabel={t('settings.rest.presets')}>
-        {PRESETS_SEC.map(presetSec => (
-          <Chip
-            key={presetSec}
-            label={formatAmount(presetSec, 'seconds')}
-            isSelected={presetSec === restSec}
-            onPress={() => onChange(presetSec)}
-          />
-        ))}
-      </ChipRow>
+      <SegmentedControl
+        label={t('settings.rest.presets')}
+        options={PRESETS}
+        value={String(restSec)}
+        onChange={value => onChange(Number(value))}
+      />
       <SummaryTable rows={listRestExamples(restSec)} />
       <Button label={t('settings.rest.done')} onPress={onDone} />
     </>

@@ -54,7 +54,11 @@ export function SessionSection(): ReactNode {
       <ListGroup>
         <SwitchRow title={t('settings.sound')} {...getSwitchProps('sound', Volume2)} />
         <SwitchRow title={t('settings.haptics')} {...getSwitchProps('haptics', Vibrate)} />
-        <SwitchRow title={t('settings.voice')} {...getSwitchProps('voice', MicVocal)} />
+        <SwitchRow
+          title={t('settings.voice')}
+          subtitle={t('settings.voiceDescription')}
+          {...getSwitchProps('voice', MicVocal)}
+        />
         <ListRow
           leading={<IconTile icon={Timer} />}
           title={t('settings.rest.title')}
