@@ -1,6 +1,6 @@
 import { Dialog } from 'heroui-native/dialog';
-import type { ComponentProps, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useEffect, type ComponentProps, type ReactNode } from 'react';
+import { Keyboard, ScrollView } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { ScopedTheme, useUniwind } from 'uniwind';
 
@@ -38,6 +38,11 @@ export function ChoiceDialog({
 }: ChoiceDialogProps): ReactNode {
   // The portal renders outside this subtree, so the theme is passed along.
   const { theme } = useUniwind();
+
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   return (
     <Dialog isOpen={isOpen} onOpenChange={onClose} className="absolute">
       <Dialog.Portal unstable_accessibilityContainerViewIsModal>

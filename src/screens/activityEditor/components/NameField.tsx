@@ -35,7 +35,7 @@ export function NameField({ name, hasSubmitted, onChange }: NameFieldProps): Rea
           selectionColor={palette.accent}
           enterKeyHint="done"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className="min-h-14 w-0 flex-1 p-0 font-bold text-heading text-foreground outline-none"
+          className="min-h-14 w-0 flex-1 p-0 font-bold text-heading text-foreground outline-0 outline-solid"
         />
         <Text variant="caption" color={error === 'tooLong' ? 'danger' : 'muted'}>
           {`${countNameCharacters(name)}/${MAX_NAME_LENGTH}`}
