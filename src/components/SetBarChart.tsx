@@ -8,13 +8,17 @@ import { Text } from '@/ui/Text';
 
 import { MAX_WIDE_BAR_COUNT, type SetBar } from './setBars';
 
+const SCREEN_LABELS = { wide: 'figureLarge', dense: 'figure' } as const;
+const SHARE_LABELS = { wide: 'shareTitle', dense: 'shareLabel' } as const;
+
 const SIZES = {
   /** At the end of a list row. */
-  mini: { maxHeight: 28, minHeight: 3, barClassName: 'rounded-xs', hasLabels: false },
+  mini: { maxHeight: 28, minHeight: 3, barClassName: 'rounded-xs', labels: null },
   /** A picture of a method. */
-  small: { maxHeight: 48, minHeight: 4, barClassName: 'rounded-sm', hasLabels: false },
-  regular: { maxHeight: 84, minHeight: 6, barClassName: 'rounded-bar', hasLabels: true },
-  large: { maxHeight: 124, minHeight: 6, barClassName: 'rounded-bar', hasLabels: true },
+  small: { maxHeight: 48, minHeight: 4, barClassName: 'rounded-sm', labels: null },
+  regular: { maxHeight: 84, minHeight: 6, barClassName: 'rounded-bar', labels: SCREEN_LABELS },
+  large: { maxHeight: 124, minHeight: 6, barClassName: 'rounded-bar', labels: SCREEN_LABELS },
+  share: { maxHeight: 168, minHeight: 10, barClassName: 'rounded-tile', labels: SHARE_LABELS },
 };
 
 type Size = (typeof SIZES)[keyof typeof SIZES];
@@ -62,13 +66,13 @@ function Column({ bar, maxValue, size, isDense, isAnimated }: ColumnProps): Reac
       className={`${size.barClassName} ${bar.value === null ? 'bg-inset' : workColor}`}
     />
   );
-  if (!size.hasLabels) return barElement;
+  if (!size.labels) return barElement;
 
   // The negative margins let a label be wider than its column.
   return (
     <>
       <Text
-        variant={isDense ? 'figure' : 'figureLarge'}
+        variant={isDense ? size.labels.dense : size.labels.wide}
         color={bar.value === null ? 'muted' : 'foreground'}
         className="-mx-2 mb-1 text-center"
       >
@@ -95,7 +99,7 @@ export function SetBarChart({
   isAnimated = false,
   onPressBar,
 }: SetBarChartProps): ReactNode {
-  const { hasLabels } = SIZES[size];
+  const hasLabels = SIZES[size].labels !== null;
   const isDense = bars.length > MAX_WIDE_BAR_COUNT;
   const maxValue = Math.max(1, ...bars.map(bar => bar.value ?? 0));
   const columnProps = { maxValue, size: SIZES[size], isDense, isAnimated };

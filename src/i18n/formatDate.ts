@@ -9,6 +9,8 @@ const DATE_PATTERNS = {
   long: 'EEEE d MMMM',
   /** Fri 15 Jan */
   medium: 'EEE d MMM',
+  /** Fri 15 Jan 2027 */
+  mediumWithYear: 'EEE d MMM yyyy',
   /** Fri 15 */
   short: 'EEE d',
   /** 15 */

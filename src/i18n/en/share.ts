@@ -1,1 +1,13 @@
-export const share = {} as const;
+export const share = {
+  shareCard: 'Share card',
+  saveToPhotos: 'Save to photos',
+  pastGoal: { reps: '{{count}} past goal', seconds: '{{count}} s past goal' },
+  saved: 'Saved to your photos',
+  denied: { title: 'Allow photo access in Settings', body: 'You can still share the card.' },
+  failed: {
+    capture: 'The card could not be made',
+    share: 'The card could not be shared',
+    save: 'The card could not be saved',
+    body: 'Check that your phone has free space, then try again.',
+  },
+} as const;

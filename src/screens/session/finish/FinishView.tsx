@@ -3,6 +3,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import { useState, type ReactNode } from 'react';
 
 import { startSession } from '@/application/sessionLifecycle';
+import { ShareActions } from '@/components/share/ShareActions';
 import { WriteErrorBanner } from '@/components/WriteErrorBanner';
 import {
   applyCompletion,
@@ -13,6 +14,7 @@ import {
   type Outcome,
 } from '@/domain/plan/completion';
 import { isPrimaryActionLocked } from '@/domain/session/state';
+import { buildFinishedRecord } from '@/domain/statistics/sessionRecord';
 import { useReadModel } from '@/hooks/useReadModel';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useWrite } from '@/hooks/useWrite';
@@ -112,6 +114,7 @@ export function FinishView({ onRequestNumber, onReturnHome, onLeave }: FinishVie
       <ScreenTitle title={title} subtitle={joinParts([plan.activity.name, position])} />
       <ResultCard onRequestNumber={onRequestNumber} />
       {kind === 'train' && <RatingPicker />}
+      <ShareActions activity={plan.activity} record={buildFinishedRecord(session, state)} />
       {earlyDueDate !== null && (
         <ListGroup>
           <SwitchRow

@@ -1,0 +1,53 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ReadModel } from '@/application/readModel';
+import type { Activity } from '@/domain/activity';
+import { formatDate } from '@/i18n/formatDate';
+import { SectionLabel } from '@/ui/SectionLabel';
+
+import { buildListItems, type ListItem } from './listItems';
+import { NoSessions } from './NoSessions';
+import { SessionRow } from './SessionRow';
+import { useSessionPages } from './useSessionPages';
+
+/** Within this many points of the top, the list scrolls up to a new session instead of staying put. */
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 60 };
+
+type SessionListProps = { activity: Activity; readModel: ReadModel };
+
+function ListFooter(): ReactNode {
+  return <View className="h-3" />;
+}
+
+export function SessionList({ activity: { id, unit }, readModel }: SessionListProps): ReactNode {
+  const { records, loadNextPage } = useSessionPages(readModel, id);
+  const items = useMemo(() => buildListItems(records), [records]);
+  const renderItem = useCallback<ListRenderItem<ListItem>>(
+    ({ item }) =>
+      item.type === 'session' ? (
+        <SessionRow item={item} unit={unit} />
+      ) : (
+        <View className="mx-screen px-1 py-2.5">
+          <SectionLabel label={formatDate(item.date, 'monthAndYear')} />
+        </View>
+      ),
+    [unit],
+  );
+
+  if (records.length === 0) return <NoSessions />;
+  return (
+    <FlashList
+      testID="session-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      ListFooterComponent={ListFooter}
+    />
+  );
+}
