@@ -1,8 +1,8 @@
 import { savePlan } from '@/data/plans';
 import { listRecordedSessions } from '@/data/sessions';
-import { getWeekRange, type LocalDate } from '@/domain/localDate';
-import { buildCalendarDays, type CalendarDay } from '@/domain/plan/calendar';
-import type { Plan } from '@/domain/plan/plan';
+import { getWeekRange, type DateRange, type LocalDate } from '@/domain/localDate';
+import { buildCalendarDays, type ActivityDay, type CalendarDay } from '@/domain/plan/calendar';
+import { updateSettings, type Plan } from '@/domain/plan/plan';
 
 import type { ReadModel } from './readModel';
 import { commitChange, type Runtime } from './runtime';
@@ -12,6 +12,41 @@ export function savePlans(runtime: Runtime, plans: Plan[]): void {
   commitChange(runtime, transaction => {
     for (const plan of plans) savePlan(transaction, plan);
   });
+}
+
+/**
+ * Stores only the training days, overrides and break of `plans`, so that an undo or a retried
+ * write cannot rewind a session completed in the meantime.
+ */
+export function saveSchedules(runtime: Runtime, plans: Plan[]): void {
+  const changedPlans = runtime.readModelStore.getState().plans.flatMap(currentPlan => {
+    const source = plans.find(plan => plan.activity.id === currentPlan.activity.id);
+    if (!source) return [];
+    const { trainingDays, resumeDate } = source.settings;
+    return updateSettings(
+      { ...currentPlan, overrides: source.overrides },
+      { trainingDays, resumeDate },
+    );
+  });
+  savePlans(runtime, changedPlans);
+}
+
+/** For each date of `range`, the day of each of `plans`. Runs one query, limited to `range`. */
+export function readCalendar(
+  { database, today }: ReadModel,
+  plans: Plan[],
+  range: DateRange,
+): Map<LocalDate, ActivityDay[]> {
+  const activityIds = plans.map(plan => plan.activity.id);
+  const sessions = listRecordedSessions(database, activityIds, range);
+  const daysByDate = new Map<LocalDate, ActivityDay[]>();
+  for (const plan of plans) {
+    const recordedSessions = sessions.filter(session => session.activityId === plan.activity.id);
+    for (const day of buildCalendarDays({ plan, today, range, recordedSessions })) {
+      daysByDate.set(day.date, [...(daysByDate.get(day.date) ?? []), { plan, day }]);
+    }
+  }
+  return daysByDate;
 }
 
 /** The seven days of the week that contains `today`. */

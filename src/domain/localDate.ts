@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -43,4 +44,17 @@ export function getWeekRange(date: LocalDate, firstWeekday: number): DateRange {
   const dayIndex = (getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   const firstDate = shiftDate(date, -dayIndex);
   return { firstDate, lastDate: shiftDate(firstDate, DAYS_PER_WEEK - 1) };
+}
+
+export function getMonthStart(date: LocalDate): LocalDate {
+  return toLocalDate(parseISO(date).setDate(1));
+}
+
+/** The first date of the month that is `monthCount` months after the month of `date`. */
+export function shiftMonth(date: LocalDate, monthCount: number): LocalDate {
+  return getMonthStart(toLocalDate(addMonths(parseISO(date), monthCount)));
+}
+
+export function getMonthRange(date: LocalDate): DateRange {
+  return { firstDate: getMonthStart(date), lastDate: shiftDate(shiftMonth(date, 1), -1) };
 }

@@ -42,6 +42,10 @@ export const INITIAL_PLAN_SETTINGS: PlanSettings = {
   resumeDate: null,
 };
 
+export function hasBaseline(plan: Plan): boolean {
+  return plan.activity.baseline !== null;
+}
+
 export function updateSettings(plan: Plan, changes: Partial<PlanSettings>): Plan {
   return { ...plan, settings: { ...plan.settings, ...changes } };
 }

@@ -3,8 +3,8 @@ import type { Range } from '../numbers';
 import type { Rating } from '../session/session';
 import { applyRating } from './factor';
 import { estimateMinutes } from './pace';
-import type { Plan } from './plan';
-import { listTrainingDates } from './schedule';
+import { hasBaseline, type Plan } from './plan';
+import { countTrainingDates, listTrainingDates, type ScheduleInput } from './schedule';
 import { buildAllOutTargets, buildSetTargets, sumTargets, type SetTarget } from './targets';
 
 type PlanPosition = {
@@ -31,6 +31,12 @@ export type PlannedDate = PlanPosition & { kind: 'afterTest' };
 
 export type BlockSession = PlannedTraining | PlannedTest;
 export type PlannedSession = BlockSession | PlannedDate;
+
+export function getScheduleInput(plan: Plan, today: LocalDate): ScheduleInput {
+  const { trainingDays, resumeDate } = plan.settings;
+  const { overrides, lastCompletedDate } = plan;
+  return { trainingDays, overrides, resumeDate, lastCompletedDate, today };
+}
 
 function projectTraining(plan: Plan, baseline: number, position: PlanPosition): PlannedTraining {
   const { activity, settings, defaultRestSec, secPerRep } = plan;
@@ -61,18 +67,12 @@ export function projectSessions(
   today: LocalDate,
   sessionCount: number,
 ): PlannedSession[] {
-  const { settings, overrides, lastCompletedDate } = plan;
+  const { settings } = plan;
   const { baseline } = plan.activity;
   if (baseline === null) return [];
 
   const sessionsPerBlock = settings.blockLength + 1;
-  const dates = listTrainingDates({
-    ...settings,
-    overrides,
-    lastCompletedDate,
-    today,
-    dateCount: sessionCount,
-  });
+  const dates = listTrainingDates({ ...getScheduleInput(plan, today), dateCount: sessionCount });
   return dates.map((date, offset): PlannedSession => {
     const sequenceIndex = settings.currentIndex + offset;
     const position = {
@@ -92,14 +92,18 @@ export function projectSessionsUntil(
   today: LocalDate,
   lastDate: LocalDate,
 ): PlannedSession[] {
-  const dayCount = countDaysBetween(today, lastDate) + 1;
-  return projectSessions(plan, today, dayCount).filter(session => session.date <= lastDate);
+  return projectSessions(plan, today, countTrainingDates(getScheduleInput(plan, today), lastDate));
 }
 
 /** The remaining sessions of the current block, ending with its test. */
 export function projectBlock(plan: Plan, today: LocalDate): BlockSession[] {
   const sessionCount = plan.settings.blockLength - plan.settings.currentIndex + 1;
   return projectSessions(plan, today, sessionCount).filter(session => session.kind !== 'afterTest');
+}
+
+/** The first session of the next block. */
+export function getNextBlockStart(plan: Plan, today: LocalDate): PlannedSession | undefined {
+  return projectSessions(plan, today, projectBlock(plan, today).length + 1).at(-1);
 }
 
 export function getNextSession(plan: Plan, today: LocalDate): BlockSession | undefined {
@@ -110,13 +114,29 @@ export function getTestDate(plan: Plan, today: LocalDate): LocalDate | undefined
   return projectBlock(plan, today).at(-1)?.date;
 }
 
+type DatedPlan = { plan: Plan; date: LocalDate };
+
+/** Earliest first. Ties keep the order of `plans`, and plans without a date are left out. */
+function sortByDate(plans: Plan[], getDate: (plan: Plan) => LocalDate | undefined): DatedPlan[] {
+  return plans
+    .flatMap(plan => {
+      const date = getDate(plan);
+      return date === undefined ? [] : { plan, date };
+    })
+    .sort((first, second) => countDaysBetween(second.date, first.date));
+}
+
+/** The plan due first comes first, and plans without a baseline come last. */
+export function sortByNextSession(plans: Plan[], today: LocalDate): Plan[] {
+  const datedPlans = sortByDate(plans, plan => getNextSession(plan, today)?.date);
+  return [...datedPlans.map(({ plan }) => plan), ...plans.filter(plan => !hasBaseline(plan))];
+}
+
 /** The plan whose next session is due first. A tie goes to the earlier element of `plans`. */
 export function findPlanDueFirst(plans: Plan[], today: LocalDate): Plan | undefined {
-  let earliest: { plan: Plan; date: LocalDate } | undefined;
-  for (const plan of plans) {
-    const date = getNextSession(plan, today)?.date;
-    if (date !== undefined && (earliest === undefined || date < earliest.date))
-      earliest = { plan, date };
-  }
-  return earliest?.plan;
+  return sortByNextSession(plans, today).find(hasBaseline);
+}
+
+export function findFirstTest(plans: Plan[], today: LocalDate): DatedPlan | undefined {
+  return sortByDate(plans, plan => getTestDate(plan, today))[0];
 }
