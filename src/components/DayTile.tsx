@@ -1,11 +1,17 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
+import Coffee from 'lucide-react-native/icons/coffee';
 import Minus from 'lucide-react-native/icons/minus';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cx } from 'tailwind-variants';
 
 import type { LocalDate } from '@/domain/localDate';
 import { getDayStatus, type CalendarDay, type DayStatus } from '@/domain/plan/calendar';
+import type { DayChange } from '@/domain/plan/dayChange';
 import { formatDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
 import { Icon } from '@/ui/Icon';
@@ -20,6 +26,14 @@ export const DAY_STYLES: Record<DayStatus, { className: string; color: TextColor
   test: { className: 'bg-highlight', color: 'highlightForeground' },
   afterTest: { className: 'border border-dashed border-outline', color: 'foreground' },
   free: { className: '', color: 'muted' },
+};
+
+export const CHANGE_ICONS: Record<DayChange['type'], LucideIcon> = {
+  dayOff: Coffee,
+  added: CalendarPlus,
+  movedTo: MoveHorizontal,
+  movedFrom: MoveHorizontal,
+  break: Pause,
 };
 
 type DateTileProps = {
@@ -53,11 +67,15 @@ export function DateTile({ date, status, detail, className }: DateTileProps): Re
   );
 }
 
-function renderDetail({ plannedSession, isToday }: CalendarDay, status: DayStatus): ReactNode {
+function renderDetail(
+  { plannedSession, change, isToday }: CalendarDay,
+  status: DayStatus,
+): ReactNode {
   if (status === 'done') return <Icon icon={Check} color="background" size="small" />;
   if (status === 'endedEarly') return <Icon icon={Minus} size="small" />;
   if (status === 'test' || status === 'testDone') return t('common.test');
   if (plannedSession?.kind === 'train') return String(plannedSession.total);
+  if (change) return <Icon icon={CHANGE_ICONS[change.type]} color="muted" size="small" />;
   return isToday ? <View className="size-1.5 rounded-full bg-accent" /> : null;
 }
 

@@ -1,5 +1,7 @@
 import type { Unit } from '@/domain/activity';
-import type { CalendarDay } from '@/domain/plan/calendar';
+import type { LocalDate } from '@/domain/localDate';
+import type { ActivityDay, CalendarDay } from '@/domain/plan/calendar';
+import type { DayChange } from '@/domain/plan/dayChange';
 import type { PlannedSession } from '@/domain/plan/projection';
 import type { Session } from '@/domain/session/session';
 
@@ -27,12 +29,33 @@ function describePlannedSession(session: PlannedSession, unit: Unit): string {
   }
 }
 
-/** The spoken label of a day, such as "Friday 15 January, session 5, 50 reps, forecast". */
-export function describeDay(day: CalendarDay, unit: Unit): string {
+function describeChange({ type, otherDate }: DayChange): string {
+  return t(`plan.spokenChange.${type}`, { date: otherDate ? formatDate(otherDate, 'long') : '' });
+}
+
+function listDetails(day: CalendarDay, unit: Unit): string[] {
   return [
-    formatDate(day.date, 'long'),
-    ...(day.isToday ? [t('common.due.today')] : []),
     ...day.recordedSessions.map(session => describeRecordedSession(session, unit)),
     ...(day.plannedSession ? [describePlannedSession(day.plannedSession, unit)] : []),
-  ].join(', ');
+    ...(day.change ? [describeChange(day.change)] : []),
+  ];
+}
+
+function describeDate(date: LocalDate, isToday: boolean): string {
+  return [formatDate(date, 'long'), ...(isToday ? [t('common.due.today')] : [])].join(', ');
+}
+
+/** The spoken label of a day, such as "Friday 15 January, session 5, 50 reps, forecast". */
+export function describeDay(day: CalendarDay, unit: Unit): string {
+  return [describeDate(day.date, day.isToday), ...listDetails(day, unit)].join(', ');
+}
+
+/** The spoken label of a date across activities. It leaves out those with nothing on that date. */
+export function describeCombinedDay(date: LocalDate, activityDays: ActivityDay[]): string {
+  const isToday = activityDays.some(({ day }) => day.isToday);
+  const sentences = activityDays.flatMap(({ plan: { activity }, day }) => {
+    const details = listDetails(day, activity.unit).join(', ');
+    return details === '' ? [] : t('plan.spokenActivity', { name: activity.name, details });
+  });
+  return [describeDate(date, isToday), ...sentences].join('. ');
 }

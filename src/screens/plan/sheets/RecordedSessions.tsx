@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import { useMemo, type ReactNode } from 'react';
+
+import { ResultSummary } from '@/components/ResultSummary';
+import { getResultsBySessionId } from '@/data/sessions';
+import type { Unit } from '@/domain/activity';
+import type { CalendarDay } from '@/domain/plan/calendar';
+import { getDurationSec, type Session } from '@/domain/session/session';
+import { useRuntime } from '@/hooks/useRuntime';
+import { IconTile } from '@/ui/IconTile';
+import { ListRow } from '@/ui/ListRow';
+
+import { formatRecordedName, summarizeRecordedSession } from '../describePlan';
+import { usePlanActions } from '../planActions';
+
+type SessionResultsProps = { session: Session; unit: Unit };
+
+function SessionResults({ session, unit }: SessionResultsProps): ReactNode {
+  const { database } = useRuntime();
+  const { id, startedAt, endedAt } = session;
+  const results = useMemo(() => getResultsBySessionId(database, [id]).get(id), [database, id]);
+  return (
+    <ResultSummary
+      session={session}
+      results={results ?? []}
+      unit={unit}
+      durationSec={getDurationSec(startedAt, endedAt ?? startedAt)}
+    />
+  );
+}
+
+type RecordedSessionsProps = { day: CalendarDay; unit: Unit };
+
+/** A row for each session of the day. A session that has the day to itself also shows its sets. */
+export function RecordedSessions({ day, unit }: RecordedSessionsProps): ReactNode {
+  const navigation = useNavigation();
+  const { closeSheet } = usePlanActions();
+  const [firstSession, ...otherSessions] = day.recordedSessions;
+  const isOnlySession = otherSessions.length === 0 && !day.plannedSession;
+
+  function openSession(sessionId: string): void {
+    closeSheet();
+    navigation.navigate('SessionDetail', { sessionId });
+  }
+
+  return (
+    <>
+      {firstSession && isOnlySession && <SessionResults session={firstSession} unit={unit} />}
+      {day.recordedSessions.map(session => (
+        <ListRow
+          key={session.id}
+          leading={<IconTile icon={session.status === 'done' ? Check : Minus} />}
+          title={formatRecordedName(session)}
+          subtitle={summarizeRecordedSession(session, unit)}
+          onPress={() => openSession(session.id)}
+        />
+      ))}
+    </>
+  );
+}
