@@ -22,7 +22,7 @@ export function WelcomeScreen(): ReactNode {
   return (
     <Screen>
       <View className="grow justify-center gap-3">
-        <FeatureCard className="mb-3 gap-2">
+        <FeatureCard className="gap-2">
           <View className="flex-row items-center gap-2">
             <Icon icon={Flame} color="accentText" size="large" />
             <Text variant="heading">{t('common.appName')}</Text>
@@ -31,7 +31,7 @@ export function WelcomeScreen(): ReactNode {
             <MethodChart method="SURGE" size="large" />
           </View>
         </FeatureCard>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant="display" className="mt-1">
           {t('welcome.title')}
         </Text>
         <Text color="muted">{t('welcome.body')}</Text>
