@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH } from '@/domain/activity';
 import { backup } from '@/i18n/en/backup';
 import { t } from '@/i18n/translate';
 
-export type ProblemDescription = { title: string; reason: string };
+type ProblemDescription = { title: string; reason: string };
 
 type InvalidValue = Extract<BackupProblem, { cause: 'invalidValue' }>;
 
