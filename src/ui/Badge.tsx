@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 export function Badge({ label }: { label: string }): ReactNode {
   return (
-    <View className="rounded-full bg-accent-tint px-2.5 py-1">
+    <View className="shrink rounded-tile bg-accent-tint px-2.5 py-1">
       <Text variant="captionStrong" color="accentText">
         {label}
       </Text>

@@ -80,6 +80,7 @@
   --text-share-caption: 18px;
   --text-share-caption--line-height: 1.4;
 
+  --tracking-share-numeral: -7px;
   --tracking-numeral: -2px;
   --tracking-display: -0.8px;
   --tracking-overline: 1px;

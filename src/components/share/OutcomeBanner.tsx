@@ -1,5 +1,5 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 
@@ -21,8 +21,7 @@ export function OutcomeBanner({ outcome }: { outcome: CardOutcome }): ReactNode 
       return (
         <Banner
           icon={ImageOff}
-          title={t('share.denied.title')}
-          body={t('share.denied.body')}
+          title={t('share.denied')}
           actions={[{ label: t('common.openSettings'), onPress: links.openAppSettings }]}
         />
       );

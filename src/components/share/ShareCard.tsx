@@ -27,8 +27,10 @@ function TrainingResult({ record: { session, results }, unit }: ResultProps): Re
   const bars = buildResultBars(session.targets, results, unit);
   return (
     <View className="flex-1 justify-between pb-12">
-      <View className="flex-row items-baseline gap-2">
-        <Text variant="shareNumeral">{session.total}</Text>
+      <View className="flex-row items-baseline gap-1.5">
+        <Text variant="shareNumeral" className="pr-2">
+          {session.total}
+        </Text>
         <Text variant="shareTitle" color="muted">
           {t(`common.unit.${unit}`, { count: session.total })}
         </Text>
@@ -42,7 +44,9 @@ function AllOutResult({ record: { session }, unit }: ResultProps): ReactNode {
   return (
     <View className="flex-1 items-center justify-center">
       <View className="size-92 items-center justify-center rounded-full border-16 border-highlight">
-        <Text variant="shareNumeral">{session.total}</Text>
+        <Text variant="shareNumeral" className="pr-2">
+          {session.total}
+        </Text>
         <Text variant="shareTitle" color="muted" className="-mt-3 mb-3">
           {t(`common.unit.${unit}`, { count: session.total })}
         </Text>

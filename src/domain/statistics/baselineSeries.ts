@@ -1,5 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { BaselineEntry } from '../activity';
-import { countDaysBetween, type LocalDate } from '../localDate';
+import type { LocalDate } from '../localDate';
 
 export type BaselineValue = Pick<BaselineEntry, 'date' | 'value' | 'source'>;
 
@@ -10,12 +12,14 @@ export type BaselinePoint = BaselineValue & {
   valueFraction: number;
 };
 
-/** Days since the first entry. Entries that share a date divide that day evenly. */
+/** Days since the Unix epoch. Entries that share a date divide that day evenly. */
 function listDayOffsets(dates: LocalDate[]): number[] {
-  return dates.map((date, index) => {
-    const firstIndex = dates.indexOf(date);
-    const sameDateCount = dates.lastIndexOf(date) - firstIndex + 1;
-    return countDaysBetween(dates[0] ?? date, date) + (index - firstIndex) / sameDateCount;
+  const countsByDate = new Map<LocalDate, number>();
+  for (const date of dates) countsByDate.set(date, (countsByDate.get(date) ?? 0) + 1);
+  return [...countsByDate].flatMap(([date, length]) => {
+    // Date.parse reads YYYY-MM-DD as midnight UTC, and is faster than countDaysBetween.
+    const dayOffset = Date.parse(date) / millisecondsInDay;
+    return Array.from({ length }, (_, index) => dayOffset + index / length);
   });
 }
 

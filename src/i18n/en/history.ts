@@ -2,7 +2,7 @@ export const history = {
   views: { label: 'View', sessions: 'Sessions', statistics: 'Stats' },
   empty: {
     title: 'No sessions yet',
-    body: 'Every session you finish shows up here, set by set.',
+    body: 'Finish a session and it shows up here.',
     action: 'Go to Today',
   },
   session: {
@@ -55,7 +55,7 @@ export const history = {
     delete: 'Delete session',
     deleteDialog: {
       title: 'Delete this session?',
-      body: 'It leaves your history, stats and pace for good. Your plan and baseline are not rewound.',
+      body: 'It is removed from your history, stats and pace. Your plan and baseline are not rewound.',
       confirm: 'Delete',
     },
     missing: { title: 'This session is gone', body: 'It is no longer in your history.' },

@@ -3,7 +3,7 @@ export const share = {
   saveToPhotos: 'Save to photos',
   pastGoal: { reps: '{{count}} past goal', seconds: '{{count}} s past goal' },
   saved: 'Saved to your photos',
-  denied: { title: 'Allow photo access in Settings', body: 'You can still share the card.' },
+  denied: 'Allow photo access in Settings',
   failed: {
     capture: 'The card could not be made',
     share: 'The card could not be shared',

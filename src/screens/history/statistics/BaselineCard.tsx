@@ -1,19 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CardHeading } from '@/components/CardHeading';
 import type { Activity } from '@/domain/activity';
 import type { LocalDate } from '@/domain/localDate';
 import type { BaselinePoint } from '@/domain/statistics/baselineSeries';
 import { formatAmount, joinParts } from '@/i18n/formatAmount';
 import { formatDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
-import { Badge } from '@/ui/Badge';
 import { FeatureCard } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { BaselineChart } from './BaselineChart';
-import { BaselineHeading } from './BaselineHeading';
 import { describeChange, describePoint, describeSpan, formatAxisDate } from './describeBaseline';
 import { EmptyBaselineCard } from './EmptyBaselineCard';
 import { StepButtons } from './StepButtons';
@@ -32,10 +31,11 @@ export function BaselineCard({ activity, points, today }: BaselineCardProps): Re
   const span = { first, last, pointCount: points.length };
   return (
     <FeatureCard className="gap-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <BaselineHeading value={formatAmount(last.value, unit)} />
-        {last.value !== first.value && <Badge label={describeChange(span, today)} />}
-      </View>
+      <CardHeading
+        overline={t('history.baseline.title')}
+        title={formatAmount(last.value, unit)}
+        badgeLabel={last.value === first.value ? null : describeChange(span, today)}
+      />
       <BaselineChart
         points={points}
         spokenLabel={describeSpan(span, unit)}

@@ -39,14 +39,15 @@ function Plot({ width, points, selected, formatAxisDate }: PlotProps): ReactNode
     <View className="pointer-events-none absolute inset-0">
       <BaselineLine width={width} points={points} markers={markers} selected={selected} />
       {valueLabels.map(({ x, y, value }) => (
-        <Text
+        <View
           key={x}
-          variant="figure"
-          className="absolute -mt-7 text-center"
+          className="absolute -mt-7 items-center"
           style={{ left: x - LABEL_WIDTH / 2, top: y, width: LABEL_WIDTH }}
         >
-          {value}
-        </Text>
+          <Text variant="figure" className="rounded-sm bg-feature px-0.5">
+            {value}
+          </Text>
+        </View>
       ))}
       {dateLabels.map(({ x, date }) => (
         <Text

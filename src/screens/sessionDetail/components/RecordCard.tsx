@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { CardHeading } from '@/components/CardHeading';
 import { ResultSummary } from '@/components/ResultSummary';
 import type { Plan } from '@/domain/plan/plan';
 import type { Session } from '@/domain/session/session';
@@ -8,9 +8,7 @@ import { getRecordedDurationSec, type SessionRecord } from '@/domain/statistics/
 import { describeSessionEnd, describeSessionKind } from '@/i18n/describeSession';
 import { formatAmount, joinParts } from '@/i18n/formatAmount';
 import { t } from '@/i18n/translate';
-import { Badge } from '@/ui/Badge';
 import { FeatureCard } from '@/ui/Card';
-import { Text } from '@/ui/Text';
 
 function describeOutcome(session: Session, { activity }: Plan): string | null {
   if (session.kind === 'train') return describeSessionEnd(session);
@@ -29,23 +27,14 @@ export function RecordCard({ record: { session, results }, plan }: RecordCardPro
     number: session.planIndex + 1,
     blockLength: plan.settings.blockLength,
   });
-  const outcome = describeOutcome(session, plan);
 
   return (
     <FeatureCard className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <View accessible role="heading" className="shrink">
-          <Text variant="overline" color="muted">
-            {isTraining ? joinParts([kindName, block]) : block}
-          </Text>
-          <Text variant="title">{isTraining ? position : kindName}</Text>
-        </View>
-        {outcome !== null && (
-          <View className="shrink">
-            <Badge label={outcome} />
-          </View>
-        )}
-      </View>
+      <CardHeading
+        overline={isTraining ? joinParts([kindName, block]) : block}
+        title={isTraining ? position : kindName}
+        badgeLabel={describeOutcome(session, plan)}
+      />
       <ResultSummary
         session={session}
         results={results}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
@@ -6,13 +7,19 @@ import { WriteErrorBanner } from '@/components/WriteErrorBanner';
 import type { Session } from '@/domain/session/session';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useWrite } from '@/hooks/useWrite';
+import { formatDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
-import { Button } from '@/ui/Button';
 import { ChoiceDialog } from '@/ui/ChoiceDialog';
+import { IconButton } from '@/ui/IconButton';
+import { NavigationBar } from '@/ui/NavigationBar';
 
-type DeleteSessionButtonProps = { session: Session; onDeleted: () => void };
+import { BackButton } from './BackButton';
 
-export function DeleteSessionButton({ session, onDeleted }: DeleteSessionButtonProps): ReactNode {
+type RecordHeaderProps = { activityName: string; session: Session };
+
+/** The navigation bar, whose trailing button deletes the session after a confirmation. */
+export function RecordHeader({ activityName, session }: RecordHeaderProps): ReactNode {
+  const navigation = useNavigation();
   const runtime = useRuntime();
   const { runWrite, retryWrite } = useWrite();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -20,20 +27,25 @@ export function DeleteSessionButton({ session, onDeleted }: DeleteSessionButtonP
   function handleDelete(): void {
     runWrite(() => {
       deleteSession(runtime, session);
-      onDeleted();
+      navigation.goBack();
     });
   }
 
   return (
     <>
-      <WriteErrorBanner onRetry={retryWrite} />
-      <Button
-        label={t('history.detail.delete')}
-        icon={Trash2}
-        variant="dangerGhost"
-        size="compact"
-        onPress={() => setIsConfirming(true)}
+      <NavigationBar
+        title={activityName}
+        subtitle={formatDate(session.date, 'mediumWithYear')}
+        leading={<BackButton />}
+        trailing={
+          <IconButton
+            icon={Trash2}
+            label={t('history.detail.delete')}
+            onPress={() => setIsConfirming(true)}
+          />
+        }
       />
+      <WriteErrorBanner onRetry={retryWrite} />
       <ChoiceDialog
         isOpen={isConfirming}
         title={t('history.detail.deleteDialog.title')}
