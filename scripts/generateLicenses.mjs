@@ -39,13 +39,17 @@ function parseLicenseFile(path) {
   const termsIndex = text.search(TERMS_START);
   if (termsIndex === -1) throw new Error(`TERMS_START does not match the license in ${path}`);
   const [terms, appendix = ''] = text.slice(termsIndex).split(APACHE_TERMS_END);
-  const copyrightLines = `${text.slice(0, termsIndex)}\n${appendix}`.match(/Copyright .*|©.*/g);
-  return { copyright: (copyrightLines ?? []).join('\n').trim(), terms: reflowText(terms) };
+  const headerParagraphs = reflowText(text.slice(0, termsIndex)).split('\n\n');
+  const copyrights = [
+    ...headerParagraphs.filter(paragraph => /copyright|©/i.test(paragraph)),
+    ...(appendix.match(/Copyright .*/g) ?? []),
+  ];
+  return { copyright: copyrights.join('\n'), terms: reflowText(terms) };
 }
 
 function readPackage(directory) {
   const { name, license, author = '' } = readJson(join(directory, 'package.json'));
-  const fileName = readdirSync(directory).find(entry => /^licen[sc]e/i.test(entry));
+  const fileName = readdirSync(directory).find(entry => /^(mit-)?licen[sc]e/i.test(entry));
   if (fileName) return { name, license, ...parseLicenseFile(join(directory, fileName)) };
   const authorName = (author.name ?? author).replace(/\s*[<(].*/, '');
   return { name, license, copyright: authorName && `By ${authorName}`, terms: null };
