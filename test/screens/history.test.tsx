@@ -64,7 +64,7 @@ describe('the session list', () => {
     performSession(runtime, activityId, { actuals: [23] });
     await launchHistory(phone);
 
-    expect(listSessionRows()[0]).toBe('Wednesday 13 January, Test: 23 reps, New baseline');
+    expect(listSessionRows()[0]).toBe('Wednesday 13 January, Test: 23 reps, New baseline, +3');
     expect(screen.getByText('+3')).toBeOnTheScreen();
   });
 

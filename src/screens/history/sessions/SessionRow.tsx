@@ -24,10 +24,10 @@ import {
 } from '@/i18n/formatAmount';
 import { formatDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
-import { Badge } from '@/ui/Badge';
 import { SURFACE_CLASS_NAME } from '@/ui/Card';
 import { Separator } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
+import { Text } from '@/ui/Text';
 
 import type { SessionItem } from './listItems';
 
@@ -51,12 +51,25 @@ function listDetails(record: SessionRecord): string[] {
   return rating === null ? [duration] : [t(`common.rating.${rating}`), duration];
 }
 
+function formatBaselineChange(session: Session): string | null {
+  const change = getBaselineChange(session);
+  return change ? formatSignedNumber(change) : null;
+}
+
 function renderTrailing({ session, results }: SessionRecord, unit: Unit): ReactNode {
   if (session.kind === 'train') {
     return <SetBarChart size="mini" bars={buildResultBars(session.targets, results, unit)} />;
   }
-  const change = getBaselineChange(session);
-  return change ? <Badge label={formatSignedNumber(change)} /> : null;
+  const change = formatBaselineChange(session);
+  if (change === null) return null;
+  // Unlike Badge, this keeps its size at large text sizes, which leaves the row's words unbroken.
+  return (
+    <View className="rounded-full bg-accent-tint px-2.5 py-1">
+      <Text variant="figure" color="accentText">
+        {change}
+      </Text>
+    </View>
+  );
 }
 
 type SessionRowProps = { item: SessionItem; unit: Unit };
@@ -67,7 +80,12 @@ export function SessionRow({ item, unit }: SessionRowProps): ReactNode {
   const { record, isFirstOfMonth, isLastOfMonth } = item;
   const { session } = record;
   const details = listDetails(record);
-  const spokenTitle = formatTitle(session, formatSpokenAmount(session.total, unit));
+  const spokenParts = [
+    formatDate(session.date, 'long'),
+    formatTitle(session, formatSpokenAmount(session.total, unit)),
+    ...details,
+    formatBaselineChange(session),
+  ];
 
   return (
     <View
@@ -80,7 +98,7 @@ export function SessionRow({ item, unit }: SessionRowProps): ReactNode {
     >
       {!isFirstOfMonth && <Separator />}
       <ListRow
-        aria-label={[formatDate(session.date, 'long'), spokenTitle, ...details].join(', ')}
+        aria-label={spokenParts.filter(part => part !== null).join(', ')}
         title={formatTitle(session, formatAmount(session.total, unit))}
         subtitle={joinParts(details)}
         leading={
