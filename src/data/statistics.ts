@@ -7,7 +7,7 @@ import type { Database } from '@/services/database';
 
 import { baselineEntries, sessions } from './schema';
 
-export type SessionTotals = {
+type SessionTotals = {
   sessionCount: number;
   total: number;
   bestSet: number;

@@ -8,7 +8,7 @@ import { t } from '@/i18n/translate';
 /** Within eleven months, a month's name is unambiguous without its year. */
 const MAX_DAYS_WITHOUT_YEAR = 334;
 
-export type BaselineSpan = { first: BaselineValue; last: BaselineValue; pointCount: number };
+type BaselineSpan = { first: BaselineValue; last: BaselineValue; pointCount: number };
 
 function needsYear({ first }: BaselineSpan, today: LocalDate): boolean {
   return countDaysBetween(first.date, today) > MAX_DAYS_WITHOUT_YEAR;
