@@ -42,7 +42,7 @@ async function scrollToEnd(page) {
 }
 
 test('the month, the list and each kind of day', async ({ page }) => {
-  await openPlan(page, { activities: [{ ...PUSH_UPS, dayCount: 30 }, PLANK] });
+  await openPlan(page, { activities: [{ ...PUSH_UPS, dayCount: 40 }, PLANK] });
   await checkScreen(page, 'plan');
   await checkSheet(page, /^Wednesday 13 January/, 'plan-day-next');
   await checkSheet(page, /^Friday 15 January/, 'plan-day-forecast');
@@ -94,6 +94,7 @@ test('eight activities on one calendar', async ({ page }) => {
 test('the largest SURGE holds in a six-row month, and no baseline', async ({ page }) => {
   const activities = [LARGEST_ACTIVITY, { ...PUSH_UPS, baseline: null }];
   await openPlan(page, { activities, time: '2027-08-12T09:00' });
+  await getControl(page, 'heading', 'August 2027').evaluate(heading => heading.scrollIntoView());
   await checkScreen(page, 'plan-largest');
   await checkSheet(page, /^Wednesday 25 August/, 'plan-day-largest');
   await pressButton(page, 'Next month');

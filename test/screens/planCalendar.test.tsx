@@ -184,6 +184,17 @@ describe('the sheet of a day', () => {
     expect(screen.getByText('Ended early · 20 reps')).toBeOnTheScreen();
   });
 
+  test('opens the details of a completed session', async () => {
+    const { phone, runtime, activityId } = await setUpActivity();
+    performSession(runtime, activityId);
+    await launchPlan(phone);
+
+    await openDay('13 January');
+    await pressButton('Session 1, Done · 43 reps · Good');
+
+    expect(screen.getByRole('button', { name: 'Delete session' })).toBeOnTheScreen();
+  });
+
   test('offers no training on a past day', async () => {
     await setUpPlan();
 

@@ -1,6 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { WriteErrorBanner } from '@/components/WriteErrorBanner';
 import { t } from '@/i18n/translate';
@@ -15,20 +14,16 @@ type ChangeNoticeProps = { notice: Notice | null; onRetry: (() => void) | null }
 export function ChangeNotice({ notice, onRetry }: ChangeNoticeProps): ReactNode {
   // Banner announces only its title, which leaves out the test date.
   useAnnouncement(notice && `${notice.title}. ${notice.body}`);
+  if (onRetry || !notice) return <WriteErrorBanner onRetry={onRetry} />;
   return (
-    <View className="pt-2">
-      <WriteErrorBanner onRetry={onRetry} />
-      {notice && !onRetry && (
-        <Banner
-          icon={CalendarCheck}
-          title={notice.title}
-          body={notice.body}
-          actions={[
-            { label: t('plan.notice.undo'), onPress: notice.undo },
-            { label: t('plan.notice.dismiss'), onPress: notice.dismiss },
-          ]}
-        />
-      )}
-    </View>
+    <Banner
+      icon={CalendarCheck}
+      title={notice.title}
+      body={notice.body}
+      actions={[
+        { label: t('plan.notice.undo'), onPress: notice.undo },
+        { label: t('plan.notice.dismiss'), onPress: notice.dismiss },
+      ]}
+    />
   );
 }

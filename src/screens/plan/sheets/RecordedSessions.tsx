@@ -7,7 +7,8 @@ import { ResultSummary } from '@/components/ResultSummary';
 import { getResultsBySessionId } from '@/data/sessions';
 import type { Unit } from '@/domain/activity';
 import type { CalendarDay } from '@/domain/plan/calendar';
-import { getDurationSec, type Session } from '@/domain/session/session';
+import type { Session } from '@/domain/session/session';
+import { getRecordedDurationSec } from '@/domain/statistics/sessionRecord';
 import { useRuntime } from '@/hooks/useRuntime';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
@@ -19,14 +20,14 @@ type SessionResultsProps = { session: Session; unit: Unit };
 
 function SessionResults({ session, unit }: SessionResultsProps): ReactNode {
   const { database } = useRuntime();
-  const { id, startedAt, endedAt } = session;
+  const { id } = session;
   const results = useMemo(() => getResultsBySessionId(database, [id]).get(id), [database, id]);
   return (
     <ResultSummary
       session={session}
       results={results ?? []}
       unit={unit}
-      durationSec={getDurationSec(startedAt, endedAt ?? startedAt)}
+      durationSec={getRecordedDurationSec(session)}
     />
   );
 }
