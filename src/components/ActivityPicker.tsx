@@ -10,6 +10,7 @@ import { useIsMotionReduced } from '@/ui/motion';
 const SCROLL_MARGIN = 64;
 
 type ActivityPickerProps = {
+  /** Null while one of the further chips is selected. */
   selectedId: string | null;
   onSelect: (activityId: string) => void;
   /** Further chips, after the activities. */
@@ -30,6 +31,10 @@ export function ActivityPicker({ selectedId, onSelect, children }: ActivityPicke
       animated: !isMotionReduced,
     });
   }, [isMotionReduced, selectedOffset]);
+
+  useEffect(() => {
+    if (selectedId === null) rowRef.current?.scrollToEnd({ animated: !isMotionReduced });
+  }, [isMotionReduced, selectedId]);
 
   return (
     <ChipRow ref={rowRef} radioGroupLabel={t('common.activities')}>

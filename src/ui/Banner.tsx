@@ -34,19 +34,21 @@ export function Banner({
           {body !== undefined && <Text variant="caption">{body}</Text>}
         </View>
       </View>
-      {actions.map(({ label, onPress }) => (
-        <Pressable
-          key={label}
-          role="button"
-          aria-label={label}
-          onPress={() => onPress()}
-          className="min-h-touch justify-center px-2 active:opacity-60"
-        >
-          <Text variant="captionStrong" color="accentText">
-            {label}
-          </Text>
-        </Pressable>
-      ))}
+      <View className="shrink flex-row flex-wrap justify-end gap-x-1">
+        {actions.map(({ label, onPress }) => (
+          <Pressable
+            key={label}
+            role="button"
+            aria-label={label}
+            onPress={() => onPress()}
+            className="min-h-touch justify-center px-2 active:opacity-60"
+          >
+            <Text variant="captionStrong" color="accentText">
+              {label}
+            </Text>
+          </Pressable>
+        ))}
+      </View>
     </View>
   );
 }

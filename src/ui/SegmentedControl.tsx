@@ -40,7 +40,11 @@ export function SegmentedControl<Value extends string>({
               isSelected && 'bg-surface shadow-raised dark:bg-background',
             )}
           >
-            <Text variant="label" color={isSelected ? 'foreground' : 'muted'}>
+            <Text
+              variant="label"
+              color={isSelected ? 'foreground' : 'muted'}
+              className="text-center"
+            >
               {option.label}
             </Text>
           </Pressable>
