@@ -1,13 +1,10 @@
-import * as z from 'zod/mini';
-
 import { DEFAULT_SEC_PER_REP, SEC_PER_REP_RANGE } from '@/domain/plan/pace';
 import type { KeyValueStore } from '@/services/keyValueStore';
 
+import { createNumberSchema } from './numberSchemas';
 import { readStoredValue } from './storedValue';
 
-const secPerRepSchema = z
-  .number()
-  .check(z.gte(SEC_PER_REP_RANGE.min), z.lte(SEC_PER_REP_RANGE.max));
+const secPerRepSchema = createNumberSchema(SEC_PER_REP_RANGE);
 
 function getPaceKey(activityId: string): string {
   return `pace.${activityId}`;

@@ -1,32 +1,27 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { DEFAULT_REST_RANGE_SEC, REST_STEP_SEC, STANDARD_REST_SEC } from '@/domain/plan/targets';
 import type { KeyValueStore } from '@/services/keyValueStore';
 
+import { createIntegerSchema } from './numberSchemas';
 import { readStoredValue } from './storedValue';
 
 const MINUTES_PER_DAY = 24 * 60;
 
-export const preferencesSchema = z.object({
-  sound: z.boolean(),
-  haptics: z.boolean(),
-  voice: z.boolean(),
-  reduceMotionOverride: z.boolean(),
-  defaultRestSec: z
-    .int()
-    .check(
-      z.gte(DEFAULT_REST_RANGE_SEC.min),
-      z.lte(DEFAULT_REST_RANGE_SEC.max),
-      z.multipleOf(REST_STEP_SEC),
-    ),
-  reminders: z.boolean(),
-  reminderMinuteOfDay: z.int().check(z.gte(0), z.lt(MINUTES_PER_DAY)),
-  handsFree: z.boolean(),
-  hasSeenHandsFreeGuide: z.boolean(),
-  hasDismissedExactAlarmOffer: z.boolean(),
+export const preferencesSchema = v.object({
+  sound: v.boolean(),
+  haptics: v.boolean(),
+  voice: v.boolean(),
+  reduceMotionOverride: v.boolean(),
+  defaultRestSec: v.pipe(createIntegerSchema(DEFAULT_REST_RANGE_SEC), v.multipleOf(REST_STEP_SEC)),
+  reminders: v.boolean(),
+  reminderMinuteOfDay: createIntegerSchema({ min: 0, max: MINUTES_PER_DAY - 1 }),
+  handsFree: v.boolean(),
+  hasSeenHandsFreeGuide: v.boolean(),
+  hasDismissedExactAlarmOffer: v.boolean(),
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
 
 export const DEFAULT_PREFERENCES: Preferences = {
   sound: true,
@@ -43,7 +38,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
 
 /** Each preference has its own key, so a corrupt value resets only that preference. */
 export function readPreferences(store: KeyValueStore): Preferences {
-  const entries = Object.entries(preferencesSchema.shape).flatMap(([name, schema]) => {
+  const entries = Object.entries(preferencesSchema.entries).flatMap(([name, schema]) => {
     const value = readStoredValue<unknown>(store, `preferences.${name}`, schema);
     return value === undefined ? [] : [[name, value] as const];
   });

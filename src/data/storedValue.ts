@@ -1,4 +1,4 @@
-import type { ZodMiniType } from 'zod/mini';
+import * as v from 'valibot';
 
 import type { KeyValueStore } from '@/services/keyValueStore';
 
@@ -6,11 +6,11 @@ import type { KeyValueStore } from '@/services/keyValueStore';
 export function readStoredValue<Value>(
   store: KeyValueStore,
   key: string,
-  schema: ZodMiniType<Value>,
+  schema: v.GenericSchema<unknown, Value>,
 ): Value | undefined {
   try {
     const json = store.getString(key);
-    return json === undefined ? undefined : schema.parse(JSON.parse(json));
+    return json === undefined ? undefined : v.parse(schema, JSON.parse(json));
   } catch {
     return undefined;
   }

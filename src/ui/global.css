@@ -5,6 +5,8 @@
 @import 'heroui-native/styles';
 
 @source '..';
+/* HeroUI's sources include its documentation, whose example classes would enter the bundle. */
+@source not '../../node_modules/heroui-native';
 
 /* HeroUI's components use these colors too. */
 @theme inline {

@@ -1,4 +1,6 @@
-import * as z from 'zod/mini';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import * as v from 'valibot';
 
 import {
   BASELINE_RANGES,
@@ -15,6 +17,7 @@ import { OVERRIDE_KINDS } from '@/domain/plan/schedule';
 import { RATINGS, RESULT_RANGE, SESSION_KINDS } from '@/domain/session/session';
 import { REST_RANGE_SEC } from '@/domain/session/state';
 
+import { createIntegerSchema, createNumberSchema } from '../numberSchemas';
 import type { Preferences } from '../preferences';
 
 // These schemas must accept every value that any released version can store. In particular, a
@@ -42,90 +45,105 @@ export function isValidBaseline(baseline: number | null, unit: Unit): boolean {
   return baseline === null || isInRange(baseline, BASELINE_RANGES[unit]);
 }
 
-function createIntegerSchema({ min, max }: Range): z.ZodMiniNumberFormat {
-  return z.int().check(z.gte(min), z.lte(max));
-}
-
-const idSchema = z.string().check(z.minLength(1));
-const dateSchema = z.iso.date().check(z.refine(date => isInRange(parseInt(date, 10), YEAR_RANGE)));
+const idSchema = v.pipe(v.string(), v.nonEmpty());
+const dateSchema = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check(date => isValid(parseISO(date)) && isInRange(parseInt(date, 10), YEAR_RANGE)),
+);
 const timestampSchema = createIntegerSchema(TIMESTAMP_RANGE);
+const blockNumberSchema = createIntegerSchema({ min: 1, max: Number.MAX_SAFE_INTEGER });
+const planIndexSchema = createIntegerSchema({ min: 0, max: BLOCK_LENGTH_RANGE.max });
+/** The range of a baseline depends on its activity's unit; `isValidBaseline` checks it. */
+const baselineSchema = v.pipe(v.number(), v.integer());
 
-export const headerSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
+export const headerSchema = v.object({
+  formatVersion: v.literal(FORMAT_VERSION),
   exportedAt: timestampSchema,
-  preferences: z.looseObject({}),
-  activities: z.array(z.unknown()),
-  baselineEntries: z.array(z.unknown()),
-  sessions: z.array(z.unknown()),
+  preferences: v.looseObject({}),
+  activities: v.array(v.unknown()),
+  baselineEntries: v.array(v.unknown()),
+  sessions: v.array(v.unknown()),
 });
 
-const planSchema = z
-  .object({
-    trainingDays: z
-      .array(createIntegerSchema({ min: 0, max: DAYS_PER_WEEK - 1 }))
-      .check(z.minLength(1), z.refine(hasUniqueValues)),
-    blockLength: createIntegerSchema(BLOCK_LENGTH_RANGE),
-    currentIndex: z.int().check(z.gte(0)),
-    blockNumber: z.int().check(z.gte(1)),
-    factorPercent: createIntegerSchema(FACTOR_PERCENT_RANGE),
-    resumeDate: z.nullable(dateSchema),
-    overrides: z
-      .array(
-        z.object({
-          date: dateSchema,
-          kind: z.enum(OVERRIDE_KINDS),
-          pairedDate: z.nullable(dateSchema),
-        }),
-      )
-      .check(z.refine(overrides => hasUniqueValues(overrides.map(({ date }) => date)))),
-  })
-  .check(z.refine(plan => plan.currentIndex <= plan.blockLength, { path: ['currentIndex'] }));
-
-export const activitySchema = z
-  .object({
-    id: idSchema,
-    name: z.string().check(
-      z.trim(),
-      z.refine(name => validateName(name) === null),
+const planSchema = v.pipe(
+  v.object({
+    trainingDays: v.pipe(
+      v.array(createIntegerSchema({ min: 0, max: DAYS_PER_WEEK - 1 })),
+      v.nonEmpty(),
+      v.check(weekdays => hasUniqueValues(weekdays)),
     ),
-    unit: z.enum(UNITS),
-    method: z.enum(METHODS),
-    pushUpSensor: z.boolean(),
-    baseline: z.nullable(z.int()),
+    blockLength: createIntegerSchema(BLOCK_LENGTH_RANGE),
+    currentIndex: planIndexSchema,
+    blockNumber: blockNumberSchema,
+    factorPercent: createIntegerSchema(FACTOR_PERCENT_RANGE),
+    resumeDate: v.nullable(dateSchema),
+    overrides: v.pipe(
+      v.array(
+        v.object({
+          date: dateSchema,
+          kind: v.picklist(OVERRIDE_KINDS),
+          pairedDate: v.nullable(dateSchema),
+        }),
+      ),
+      v.check(overrides => hasUniqueValues(overrides.map(({ date }) => date))),
+    ),
+  }),
+  v.forward(
+    v.check(plan => plan.currentIndex <= plan.blockLength),
+    ['currentIndex'],
+  ),
+);
+
+export const activitySchema = v.pipe(
+  v.object({
+    id: idSchema,
+    name: v.pipe(
+      v.string(),
+      v.trim(),
+      v.check(name => validateName(name) === null),
+    ),
+    unit: v.picklist(UNITS),
+    method: v.picklist(METHODS),
+    pushUpSensor: v.boolean(),
+    baseline: v.nullable(baselineSchema),
     createdAt: timestampSchema,
     plan: planSchema,
-  })
-  .check(
-    z.refine(({ baseline, unit }) => isValidBaseline(baseline, unit), { path: ['baseline'] }),
-    z.refine(({ pushUpSensor, unit }) => !pushUpSensor || unit === 'reps', {
-      path: ['pushUpSensor'],
-    }),
-  );
+  }),
+  v.forward(
+    v.check(({ baseline, unit }) => isValidBaseline(baseline, unit)),
+    ['baseline'],
+  ),
+  v.forward(
+    v.check(({ pushUpSensor, unit }) => !pushUpSensor || unit === 'reps'),
+    ['pushUpSensor'],
+  ),
+);
 
-export const baselineEntrySchema = z.object({
+export const baselineEntrySchema = v.object({
   id: idSchema,
   activityId: idSchema,
-  value: z.int(),
-  source: z.enum(BASELINE_SOURCES),
+  value: baselineSchema,
+  source: v.picklist(BASELINE_SOURCES),
   date: dateSchema,
   createdAt: timestampSchema,
 });
 
-const setSchema = z.object({
+const setSchema = v.object({
   order: createIntegerSchema({ min: 0, max: MAX_SET_COUNT - 1 }),
   target: createIntegerSchema(RESULT_RANGE),
   restSec: createIntegerSchema(REST_RANGE_SEC),
-  isRecovery: z.boolean(),
-  result: z.nullable(
-    z.object({
+  isRecovery: v.boolean(),
+  result: v.nullable(
+    v.object({
       actual: createIntegerSchema(RESULT_RANGE),
       restTakenSec: createIntegerSchema(ELAPSED_RANGE_SEC),
-      durationSec: z.number().check(z.gte(ELAPSED_RANGE_SEC.min), z.lte(ELAPSED_RANGE_SEC.max)),
+      durationSec: createNumberSchema(ELAPSED_RANGE_SEC),
     }),
   ),
 });
 
-type BackupSet = z.infer<typeof setSchema>;
+type BackupSet = v.InferOutput<typeof setSchema>;
 
 /** `order` counts from 0 without a gap, and the sets with a result come first. There is at least one. */
 function isSetSequence(sets: BackupSet[]): boolean {
@@ -136,49 +154,54 @@ function isSetSequence(sets: BackupSet[]): boolean {
   );
 }
 
-export const sessionSchema = z
-  .object({
+export const sessionSchema = v.pipe(
+  v.object({
     id: idSchema,
     activityId: idSchema,
-    kind: z.enum(SESSION_KINDS),
-    status: z.enum(['done', 'abandoned']),
-    method: z.enum(METHODS),
+    kind: v.picklist(SESSION_KINDS),
+    status: v.picklist(['done', 'abandoned']),
+    method: v.picklist(METHODS),
     date: dateSchema,
     startedAt: timestampSchema,
     endedAt: timestampSchema,
-    rating: z.nullable(z.enum(RATINGS)),
-    planIndex: createIntegerSchema({ min: 0, max: BLOCK_LENGTH_RANGE.max }),
-    blockNumber: z.int().check(z.gte(1)),
-    newBaseline: z.nullable(z.int()),
-    sets: z.pipe(
-      z.array(setSchema),
-      z.transform(sets => sets.sort((first, second) => first.order - second.order)),
+    rating: v.nullable(v.picklist(RATINGS)),
+    planIndex: planIndexSchema,
+    blockNumber: blockNumberSchema,
+    newBaseline: v.nullable(baselineSchema),
+    sets: v.pipe(
+      v.array(setSchema),
+      v.sortItems((first, second) => first.order - second.order),
     ),
-  })
-  .check(
-    z.refine(
+  }),
+  v.forward(
+    v.check(
       ({ sets, status }) =>
         isSetSequence(sets) && (status === 'abandoned' || sets.every(set => set.result !== null)),
-      { path: ['sets'] },
     ),
-    z.refine(
+    ['sets'],
+  ),
+  v.forward(
+    v.check(
       ({ rating, kind, status }) => rating === null || (kind === 'train' && status === 'done'),
-      { path: ['rating'] },
     ),
-    z.refine(
+    ['rating'],
+  ),
+  v.forward(
+    v.check(
       ({ newBaseline, kind, status }) =>
         newBaseline === null || (kind !== 'train' && status === 'done'),
-      { path: ['newBaseline'] },
     ),
-  );
+    ['newBaseline'],
+  ),
+);
 
-export type BackupActivity = z.infer<typeof activitySchema>;
-export type BackupSession = z.infer<typeof sessionSchema>;
+export type BackupActivity = v.InferOutput<typeof activitySchema>;
+export type BackupSession = v.InferOutput<typeof sessionSchema>;
 
 /** The part of a backup that the database holds. */
 export type BackupRecords = {
   activities: BackupActivity[];
-  baselineEntries: z.infer<typeof baselineEntrySchema>[];
+  baselineEntries: v.InferOutput<typeof baselineEntrySchema>[];
   sessions: BackupSession[];
 };
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { Unit } from '@/domain/activity';
 
@@ -39,21 +39,23 @@ function locateRecord(section: Section, index: number, record: unknown): RecordL
 }
 
 function parseRecord<Value>(
-  schema: z.ZodMiniType<Value>,
+  schema: v.GenericSchema<unknown, Value>,
   record: unknown,
   location: RecordLocation,
 ): Value {
-  const result = z.safeParse(schema, record);
-  if (result.success) return result.data;
-  const path = result.error.issues[0]?.path ?? [];
-  const value = path.reduce(getProperty, record);
+  const result = v.safeParse(schema, record, { abortEarly: true });
+  if (result.success) return result.output;
+  const path = (result.issues[0].path ?? []).map(({ key }) =>
+    typeof key === 'number' ? key : String(key),
+  );
+  const value = path.reduce<unknown>(getProperty, record);
   throw new BackupError({ cause: 'invalidValue', location, path, value });
 }
 
 /** Parses one record at a time, so that a file of invalid records stops at the first. */
 function parseSection<Value extends { id: string }>(
   section: Section,
-  schema: z.ZodMiniType<Value>,
+  schema: v.GenericSchema<unknown, Value>,
   records: unknown[],
 ): Value[] {
   const ids = new Set<string>();
