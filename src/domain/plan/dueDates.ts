@@ -3,7 +3,7 @@ import type { LocalDate } from '../localDate';
 import type { Plan } from './plan';
 import { projectSessions } from './projection';
 
-export type DueDate = { date: LocalDate; activities: Activity[] };
+type DueDate = { date: LocalDate; activities: Activity[] };
 
 /** The next `dateCount` dates on which any of `plans` has a session, ascending. */
 export function listDueDates(plans: Plan[], today: LocalDate, dateCount: number): DueDate[] {
