@@ -7,7 +7,6 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   '@lodev09',
-  '@shopify',
   'heroui-native',
   'lucide-react-native',
   'react-error-boundary',

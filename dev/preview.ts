@@ -5,7 +5,7 @@ import { addSampleData, SAMPLE_ACTIVITIES, type SampleActivity } from './sampleD
 import { createBrowserAudio } from './standIns/browserAudio';
 import { createBrowserClock } from './standIns/browserClock';
 import { createBrowserSharing } from './standIns/browserSharing';
-import { openBrowserStorage } from './standIns/browserStorage';
+import { openBrowserStorage, type BrowserStorage } from './standIns/browserStorage';
 import { createDeviceServices } from './standIns/deviceServices';
 import { createDeviceStore, type DeviceStore } from './standIns/deviceState';
 
@@ -17,6 +17,8 @@ export type Preview = {
   setTime: (timestamp: number) => void;
   /** Replaces the stored data. It shows after a reload. */
   replaceData: (activities?: SampleActivity[]) => Promise<void>;
+  /** Replaces the stored data with a database file. It shows after a reload. */
+  replaceDatabase: (databaseBytes: Uint8Array) => Promise<void>;
 };
 
 declare global {
@@ -26,7 +28,7 @@ declare global {
 export async function createPreview(): Promise<Preview> {
   const device = createDeviceStore();
   const clock = createBrowserClock();
-  const storage = await openBrowserStorage({ isEmpty: false });
+  const storage = await openBrowserStorage();
   const services: AppServices = {
     ...createDeviceServices(device, clock),
     ...createBrowserSharing(device),
@@ -41,6 +43,12 @@ export async function createPreview(): Promise<Preview> {
     hideSplashScreen: () => undefined,
   };
 
+  async function openReplacementStorage(databaseBytes?: Uint8Array): Promise<BrowserStorage> {
+    // A delayed save of the current data must not overwrite the replacement.
+    await storage.saveData();
+    return openBrowserStorage({ databaseBytes });
+  }
+
   return {
     device,
     services,
@@ -50,10 +58,11 @@ export async function createPreview(): Promise<Preview> {
       document.dispatchEvent(new Event('visibilitychange'));
     },
     replaceData: async (activities = SAMPLE_ACTIVITIES) => {
-      await storage.saveData();
-      const { saveData, ...emptyStorage } = await openBrowserStorage({ isEmpty: true });
+      const { saveData, ...emptyStorage } = await openReplacementStorage();
       await addSampleData({ ...services, ...emptyStorage }, activities);
       await saveData();
     },
+    replaceDatabase: async databaseBytes =>
+      (await openReplacementStorage(databaseBytes)).saveData(),
   };
 }

@@ -18,14 +18,15 @@ export type BrowserStorage = Pick<AppServices, 'openDatabase' | 'keyValueStore'>
   saveData: () => Promise<void>;
 };
 
-/** SQLite in memory and a key-value store, copied to IndexedDB so that they survive a reload. */
-export async function openBrowserStorage({
-  isEmpty,
-}: {
-  isEmpty: boolean;
-}): Promise<BrowserStorage> {
+/**
+ * SQLite in memory and a key-value store, copied to IndexedDB so that they survive a reload.
+ * They start from `replacement` when it is given.
+ */
+export async function openBrowserStorage(
+  replacement?: Partial<StoredData>,
+): Promise<BrowserStorage> {
   const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri });
-  const storedData = isEmpty ? undefined : await get<StoredData>(STORAGE_KEY);
+  const storedData = replacement ?? (await get<StoredData>(STORAGE_KEY));
   const client = new sqlJs.Database(storedData?.databaseBytes);
   const values = storedData?.values ?? new Map<string, string>();
   let timeout: ReturnType<typeof setTimeout> | undefined;

@@ -40,7 +40,12 @@ async function emulatePhone(page, { width, height, insets, textScale }) {
 }
 
 async function applyTheme(page, colorScheme) {
+  // Chromium can drop the change event of a media query that changes in the frame of a resize.
+  await page.evaluate(
+    () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
   await page.emulateMedia({ colorScheme });
+  await expect(page.locator('html')).toContainClass(colorScheme);
   await page.waitForTimeout(SETTLE_MS);
 }
 

@@ -26,7 +26,7 @@ type Size = (typeof SIZES)[keyof typeof SIZES];
 type SetBarChartProps = {
   bars: SetBar[];
   size?: keyof typeof SIZES;
-  /** Bars ease to new values. Leave it off in lists, whose rows are recycled. */
+  /** Bars ease to new values. Leave it off in lists, where it costs an animated value per bar. */
   isAnimated?: boolean;
   /** Makes each bar a button. */
   onPressBar?: (index: number) => void;

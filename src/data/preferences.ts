@@ -1,12 +1,11 @@
 import * as v from 'valibot';
 
 import { DEFAULT_REST_RANGE_SEC, REST_STEP_SEC, STANDARD_REST_SEC } from '@/domain/plan/targets';
+import { MINUTES_PER_DAY } from '@/domain/timeOfDay';
 import type { KeyValueStore } from '@/services/keyValueStore';
 
 import { createIntegerSchema } from './numberSchemas';
 import { readStoredValue } from './storedValue';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 export const preferencesSchema = v.object({
   sound: v.boolean(),

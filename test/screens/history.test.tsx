@@ -1,13 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  chooseOption,
-  launchApp,
-  lockPhone,
-  openTab,
-  pressButton,
-} from '../support/app';
+import { chooseOption, launchApp, lockPhone, openTab, pressButton } from '../support/app';
 import { launchHistory, listSessionRows } from '../support/history';
 import { failWrites } from '../support/phone';
 import {
@@ -31,12 +24,11 @@ import {
 const countPageQueries = phone =>
   phone.queries.filter(query => query.includes('"sessions"."id" desc')).length;
 
-async function scrollList(y) {
-  fireEvent.scroll(screen.getByTestId('session-list'), {
-    nativeEvent: { contentOffset: { x: 0, y } },
-  });
-  await advanceTime(200);
-}
+// Jest has no layout, so the list renders only its first rows. The Playwright flow scrolls it.
+const reachListEnd = () => fireEvent(screen.getByTestId('session-list'), 'endReached');
+
+const listLoadedDates = () =>
+  screen.getByTestId('session-list').props.data.flatMap(item => item.record?.session.date ?? []);
 
 async function deleteOpenSession() {
   await pressButton('Delete session');
@@ -138,25 +130,23 @@ describe('the session list', () => {
     await launchHistory(phone);
     expect(countPageQueries(phone)).toBe(1);
 
-    await scrollList(1800);
-    await scrollList(2700);
+    reachListEnd();
 
     expect(countPageQueries(phone)).toBe(2);
-    expect(listSessionRows()).toContainEqual(expect.stringContaining('Sunday 29 November'));
+    expect(listLoadedDates()).toContain('2026-11-29');
   });
 
-  test('keeps its scroll position when a session on the second page is deleted', async () => {
+  test('keeps the loaded pages when a session is deleted', async () => {
     const { phone, runtime, activityId } = await setUpActivity();
     insertDailySessions(runtime.database, activityId, 200);
     await launchHistory(phone);
-    await scrollList(1800);
-    await scrollList(2700);
+    reachListEnd();
 
-    await pressButton(/^Sunday 29 November/);
+    await pressButton(/^Monday 11 January/);
     await deleteOpenSession();
 
-    expect(listSessionRows()).toContainEqual(expect.stringContaining('Saturday 28 November'));
-    expect(listSessionRows()).not.toContainEqual(expect.stringContaining('Sunday 29 November'));
+    expect(listLoadedDates()).toHaveLength(80);
+    expect(listLoadedDates()).not.toContain('2027-01-11');
   });
 
   test('reads nothing while the tab is hidden', async () => {

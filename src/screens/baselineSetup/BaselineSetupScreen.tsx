@@ -1,10 +1,10 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Flame from 'lucide-react-native/icons/flame';
 import { useState, type ReactNode } from 'react';
 
 import { setManualBaseline } from '@/application/activities';
 import { getPlan } from '@/application/readModel';
+import { BackButton } from '@/components/BackButton';
 import { NumberField } from '@/components/NumberField';
 import { SetBarChart } from '@/components/SetBarChart';
 import { buildTargetBars } from '@/components/setBars';
@@ -20,7 +20,6 @@ import { t } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Card, FeatureCard } from '@/ui/Card';
 import { ChoiceDialog } from '@/ui/ChoiceDialog';
-import { IconButton } from '@/ui/IconButton';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 import { NavigationBar } from '@/ui/NavigationBar';
@@ -65,18 +64,7 @@ export function BaselineSetupScreen({ route }: BaselineSetupScreenProps): ReactN
 
   return (
     <Screen
-      header={
-        <NavigationBar
-          title={activity.name}
-          leading={
-            <IconButton
-              icon={ChevronLeft}
-              label={t('common.back')}
-              onPress={() => navigation.goBack()}
-            />
-          }
-        />
-      }
+      header={<NavigationBar title={activity.name} leading={<BackButton />} />}
       footer={
         <>
           <WriteErrorBanner onRetry={retryWrite} />

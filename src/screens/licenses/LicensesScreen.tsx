@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
 
+import { BackButton } from '@/components/BackButton';
 import { t } from '@/i18n/translate';
-import { IconButton } from '@/ui/IconButton';
 import { NavigationBar } from '@/ui/NavigationBar';
 import { Screen } from '@/ui/Screen';
 import { SectionLabel } from '@/ui/SectionLabel';
@@ -15,15 +13,13 @@ import { NoticeList } from './components/NoticeList';
 import notices from './notices.json';
 
 export function LicensesScreen(): ReactNode {
-  const navigation = useNavigation();
   const [openNotice, setOpenNotice] = useState<Notice | null>(null);
   const closeSheet = (): void => setOpenNotice(null);
-  const backButton = (
-    <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
-  );
 
   return (
-    <Screen header={<NavigationBar title={t('settings.licenses.title')} leading={backButton} />}>
+    <Screen
+      header={<NavigationBar title={t('settings.licenses.title')} leading={<BackButton />} />}
+    >
       <Text color="muted">{t('settings.licenses.introduction')}</Text>
       <SectionLabel label={t('settings.licenses.assetSection')} />
       <NoticeList notices={notices.assets} onOpen={setOpenNotice} />

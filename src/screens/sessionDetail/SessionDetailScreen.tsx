@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import { useMemo, type ReactNode } from 'react';
 
+import { BackButton } from '@/components/BackButton';
 import { ShareActions } from '@/components/share/ShareActions';
 import { findSessionRecord } from '@/data/history';
 import { useReadModel } from '@/hooks/useReadModel';
@@ -10,7 +11,6 @@ import { EmptyState } from '@/ui/EmptyState';
 import { NavigationBar } from '@/ui/NavigationBar';
 import { Screen } from '@/ui/Screen';
 
-import { BackButton } from './components/BackButton';
 import { RecordCard } from './components/RecordCard';
 import { RecordHeader } from './components/RecordHeader';
 import { SetList } from './components/SetList';

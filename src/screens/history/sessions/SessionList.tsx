@@ -1,6 +1,5 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View, type ListRenderItem } from 'react-native';
 
 import type { ReadModel } from '@/application/readModel';
 import type { Activity } from '@/domain/activity';
@@ -13,13 +12,12 @@ import { SessionRow } from './SessionRow';
 import { useSessionPages } from './useSessionPages';
 
 /** Within this many points of the top, the list scrolls up to a new session instead of staying put. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 60 };
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 60 };
+
+const ROWS_PER_SCREEN = 11;
+const RENDERED_SCREEN_COUNT = 7;
 
 type SessionListProps = { activity: Activity; readModel: ReadModel };
-
-function ListFooter(): ReactNode {
-  return <View className="h-3" />;
-}
 
 export function SessionList({ activity: { id, unit }, readModel }: SessionListProps): ReactNode {
   const { records, loadNextPage } = useSessionPages(readModel, id);
@@ -38,16 +36,16 @@ export function SessionList({ activity: { id, unit }, readModel }: SessionListPr
 
   if (records.length === 0) return <NoSessions />;
   return (
-    <FlashList
+    <FlatList
       testID="session-list"
       data={items}
       renderItem={renderItem}
-      keyExtractor={item => item.key}
-      getItemType={item => item.type}
+      initialNumToRender={ROWS_PER_SCREEN}
+      windowSize={RENDERED_SCREEN_COUNT}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      ListFooterComponent={ListFooter}
+      contentContainerClassName="pb-3"
     />
   );
 }

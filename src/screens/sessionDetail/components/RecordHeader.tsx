@@ -3,6 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
 import { deleteSession } from '@/application/deleteSession';
+import { BackButton } from '@/components/BackButton';
 import { WriteErrorBanner } from '@/components/WriteErrorBanner';
 import type { Session } from '@/domain/session/session';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -12,8 +13,6 @@ import { t } from '@/i18n/translate';
 import { ChoiceDialog } from '@/ui/ChoiceDialog';
 import { IconButton } from '@/ui/IconButton';
 import { NavigationBar } from '@/ui/NavigationBar';
-
-import { BackButton } from './BackButton';
 
 type RecordHeaderProps = { activityName: string; session: Session };
 
