@@ -4,6 +4,7 @@ import { createElement, type ReactElement, useState } from 'react';
 
 import { App } from '@/App';
 import { createServices } from '@/platform/createServices';
+import { reloadOnTimeZoneChange } from '@/platform/timeZone';
 import { registerWidgetTask } from '@/platform/widgets/widgets';
 
 // Android also loads this file to redraw a widget, so the services are created only on mount.
@@ -14,4 +15,5 @@ function Root(): ReactElement {
 
 void preventAutoHideAsync();
 registerWidgetTask();
+reloadOnTimeZoneChange();
 registerRootComponent(Root);

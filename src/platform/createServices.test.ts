@@ -35,6 +35,14 @@ it('runs queries synchronously on emberset.db', () => {
   expect(database.all(sql`SELECT 1 AS answer`)).toEqual([{ answer: 1 }]);
 });
 
+it('prepares a repeated query once', () => {
+  const prepareSync = jest.fn(() => ({ executeSync: () => ({}) }));
+  openDatabaseSync.mockReturnValue({ prepareSync });
+  const database = createServices().openDatabase();
+  for (const id of [1, 2]) database.run(sql`DELETE FROM sessions WHERE id = ${id}`);
+  expect(prepareSync).toHaveBeenCalledTimes(1);
+});
+
 it('stores and removes strings', () => {
   const { keyValueStore } = createServices();
   keyValueStore.set('preferences', '{}');

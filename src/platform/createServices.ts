@@ -1,7 +1,5 @@
-import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { shareAsync } from 'expo-sharing';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { openDatabaseSync } from 'expo-sqlite';
 import { createMMKV } from 'react-native-mmkv';
 
 import type { AppServices } from '@/services/appServices';
@@ -11,6 +9,7 @@ import { createAudio } from './audio';
 import { createCardCapture } from './cardCapture';
 import { createClock } from './clock';
 import { createId } from './createId';
+import { openDatabase } from './database';
 import { createFiles } from './files';
 import { createHaptics } from './haptics';
 import { createKeepAwake } from './keepAwake';
@@ -21,12 +20,10 @@ import { createPhotos } from './photos';
 import { createProximitySource } from './proximitySource';
 import { createWidgets } from './widgets/widgets';
 
-const DATABASE_FILE_NAME = 'emberset.db';
-
 export function createServices(): AppServices {
   return {
     appVersion: appConfig.expo.version,
-    openDatabase: () => drizzle(openDatabaseSync(DATABASE_FILE_NAME)),
+    openDatabase,
     keyValueStore: createMMKV(),
     clock: createClock(),
     createId,
