@@ -1,6 +1,4 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -12,6 +10,8 @@ export type DateRange = { firstDate: LocalDate; lastDate: LocalDate };
 
 export const DAYS_PER_WEEK = 7;
 
+const MS_PER_DAY = 86_400_000;
+
 /** The date of `instant` in the device's current time zone. */
 export function toLocalDate(instant: number | Date): LocalDate {
   return formatISO(instant, { representation: 'date' });
@@ -22,17 +22,20 @@ export function toTimestamp(date: LocalDate, minuteOfDay = 0): number {
   return parseISO(date).setHours(0, minuteOfDay);
 }
 
+// Day arithmetic runs in UTC, where `Date` parses YYYY-MM-DD and every day has the same length.
+// Projections call it thousands of times, and it is several times faster than local time.
+
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(parseISO(date), dayCount));
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
 export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number {
-  return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
+  return (Date.parse(toDate) - Date.parse(fromDate)) / MS_PER_DAY;
 }
 
 /** 0 is Sunday. */
 export function getWeekday(date: LocalDate): number {
-  return parseISO(date).getDay();
+  return new Date(date).getUTCDay();
 }
 
 export function listDates({ firstDate, lastDate }: DateRange): LocalDate[] {

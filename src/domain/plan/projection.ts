@@ -107,7 +107,7 @@ export function getNextBlockStart(plan: Plan, today: LocalDate): PlannedSession 
 }
 
 export function getNextSession(plan: Plan, today: LocalDate): BlockSession | undefined {
-  return projectBlock(plan, today)[0];
+  return projectSessions(plan, today, 1).find(session => session.kind !== 'afterTest');
 }
 
 export function getTestDate(plan: Plan, today: LocalDate): LocalDate | undefined {
