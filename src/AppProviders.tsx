@@ -1,5 +1,4 @@
 import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
-import { PortalHost } from 'heroui-native/portal';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -8,6 +7,7 @@ import { RuntimeContext } from './hooks/useRuntime';
 import { SelectionContext } from './hooks/useSelection';
 import { useSystemReducedMotion } from './hooks/useSystemReducedMotion';
 import { createSelectionStore } from './stores/selectionStore';
+import { DialogHost } from './ui/DialogHost';
 import { ReducedMotionContext } from './ui/motion';
 
 type AppProvidersProps = { runtime: Runtime; children: ReactNode };
@@ -30,8 +30,7 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactNod
               devInfo: { stylingPrinciples: false },
             }}
           >
-            {children}
-            <PortalHost />
+            <DialogHost>{children}</DialogHost>
           </HeroUINativeProviderRaw>
         </ReducedMotionContext>
       </SelectionContext>

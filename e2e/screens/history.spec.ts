@@ -62,6 +62,8 @@ test('a test and a session that ended early', async ({ page }) => {
   await checkCard(page, 'test', 'Save to photos');
   await checkScreen(page, 'detail-test-saved');
   await pressButton(page, 'Back');
+  await page.getByTestId('session-list').hover();
+  await page.mouse.wheel(0, 800);
   await openSession(page, /Ended early/);
   await checkScreen(page, 'detail-ended-early');
   await checkCard(page, 'ended-early');

@@ -40,12 +40,13 @@ async function emulatePhone(page, { width, height, insets, textScale }) {
 }
 
 async function applyTheme(page, colorScheme) {
-  // Chromium can drop the change event of a media query that changes in the frame of a resize.
-  await page.evaluate(
-    () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-  );
-  await page.emulateMedia({ colorScheme });
-  await expect(page.locator('html')).toContainClass(colorScheme);
+  // Chromium drops the change event when the page reads the media query in the same frame.
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: THEMES.find(theme => theme !== colorScheme) });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html')).toContainClass(colorScheme, { timeout: SETTLE_MS });
+  }).toPass();
   await page.waitForTimeout(SETTLE_MS);
 }
 

@@ -50,7 +50,9 @@ export function startSession(runtime: Runtime, activityId: string, request: Sess
     targets: content.sets,
     newBaseline: null,
   };
-  insertActiveSession(runtime.database, session, { name: 'ready', startedAt });
+  commitChange(runtime, transaction =>
+    insertActiveSession(transaction, session, { name: 'ready', startedAt }),
+  );
 }
 
 /** Keeps the completed sets and leaves the plan unchanged. A session without a set is deleted. */

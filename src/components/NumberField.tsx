@@ -62,7 +62,7 @@ export function NumberField({
           selectTextOnFocus
           allowFontScaling={false}
           selectionColor={palette.accent}
-          className="h-22 w-0 flex-1 p-0 text-center font-extrabold text-numeral text-foreground outline-0 outline-solid"
+          className="h-25 w-0 flex-1 p-0 text-center font-extrabold text-numeral text-foreground outline-0 outline-solid"
         />
         <IconButton
           icon={Plus}

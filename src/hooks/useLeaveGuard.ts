@@ -1,32 +1,24 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 
-type LeaveGuard = {
-  /** True while a blocked attempt to leave waits for the user's answer. */
-  isAsking: boolean;
-  dismissQuestion: () => void;
-  /** Leaves the screen without asking, through `action` or else through the blocked attempt. */
-  leave: (action?: NavigationAction) => void;
-};
-
-/** While `isGuarded`, blocks the back button, the back gesture and Android's back key. */
-export function useLeaveGuard(isGuarded: boolean): LeaveGuard {
+/**
+ * While `isGuarded`, the back button, the back gesture and Android's back key call `onBlocked`
+ * instead of leaving the screen. The returned function leaves it through `action`.
+ */
+export function useLeaveGuard(
+  isGuarded: boolean,
+  onBlocked: (action: NavigationAction) => void,
+): (action: NavigationAction) => void {
   const navigation = useNavigation();
   const isLeavingRef = useRef(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isGuarded, ({ data }) => {
     if (isLeavingRef.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    else onBlocked(data.action);
   });
 
-  return {
-    isAsking: blockedAction !== null,
-    dismissQuestion: () => setBlockedAction(null),
-    leave: action => {
-      const leaveAction = action ?? blockedAction;
-      isLeavingRef.current = true;
-      if (leaveAction) navigation.dispatch(leaveAction);
-    },
+  return action => {
+    isLeavingRef.current = true;
+    navigation.dispatch(action);
   };
 }

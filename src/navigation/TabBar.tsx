@@ -4,7 +4,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Flame from 'lucide-react-native/icons/flame';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { t } from '@/i18n/translate';
 import { Icon } from '@/ui/Icon';
@@ -16,6 +16,9 @@ const TABS = [
   { name: 'History', icon: ChartNoAxesColumn, labelKey: 'common.tabs.history' },
   { name: 'Settings', icon: Settings2, labelKey: 'common.tabs.settings' },
 ] as const;
+
+/** iOS has no accessibility trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
@@ -30,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Pressable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(labelKey)}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer

@@ -17,9 +17,10 @@ export function useDeepLinks(navigation: NavigationContainerRef<RootStackParamLi
   useEffect(() => {
     function openUrl(url: string | null): void {
       const link = url === null ? null : parseTodayUrl(url);
-      if (!link || findActiveSession(database)) return;
+      if (!link) return;
       if (link.activityId !== null) selectActivity(link.activityId);
-      if (navigation.isReady()) navigation.navigate('Home', { screen: 'Today' }, { pop: true });
+      if (!navigation.isReady() || findActiveSession(database)) return;
+      navigation.navigate('Home', { screen: 'Today' }, { pop: true });
     }
 
     links.getInitialUrl().then(openUrl, logDeviceError);

@@ -5,8 +5,11 @@ import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { ScopedTheme, useUniwind } from 'uniwind';
 
 import { Button } from './Button';
+import { useModalAccessibility } from './DialogHost';
 import { Text } from './Text';
 import { durationsMs } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
+import { useBlurHandler } from './useBlurHandler';
 
 const FADE_ANIMATION = {
   entering: FadeIn.duration(durationsMs.medium),
@@ -38,6 +41,9 @@ export function ChoiceDialog({
 }: ChoiceDialogProps): ReactNode {
   // The portal renders outside this subtree, so the theme is passed along.
   const { theme } = useUniwind();
+  useModalAccessibility(isOpen);
+  useBlurHandler(() => isOpen && onClose());
+  useAnnouncement(isOpen ? title : null);
 
   useEffect(() => {
     if (isOpen) Keyboard.dismiss();
@@ -45,7 +51,7 @@ export function ChoiceDialog({
 
   return (
     <Dialog isOpen={isOpen} onOpenChange={onClose} className="absolute">
-      <Dialog.Portal unstable_accessibilityContainerViewIsModal>
+      <Dialog.Portal>
         <ScopedTheme theme={theme}>
           <Dialog.Overlay aria-hidden />
           <Dialog.Content

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { ScopedTheme, useUniwind } from 'uniwind';
 
 import { palettes, sheetRadius } from './tokens';
+import { useBlurHandler } from './useBlurHandler';
 
 type SheetProps = {
   /** The sheet is open while it has children. */
@@ -24,6 +25,7 @@ export function Sheet({ children, label, onClose }: SheetProps): ReactNode {
   // The sheet's content is mounted outside this subtree, so the theme is passed along.
   const { theme } = useUniwind();
   const isOpen = Boolean(children);
+  useBlurHandler(() => isOpen && onClose());
 
   // The last content stays on screen during the closing animation.
   const [content, setContent] = useState(children);

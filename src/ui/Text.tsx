@@ -26,7 +26,7 @@ const FIXED_VARIANTS = {
   figureLight: 'font-medium text-figure',
   figureSmall: 'font-extrabold text-figure-small',
   figureSmallLight: 'font-medium text-figure-small',
-  shareNumeral: 'font-extrabold text-share-numeral tracking-share-numeral',
+  shareNumeral: 'font-extrabold text-share-numeral tracking-share-numeral -my-4',
   shareTitle: 'font-extrabold text-share-title',
   shareLabel: 'font-extrabold text-share-label',
   shareCaption: 'font-medium text-share-caption',

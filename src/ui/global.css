@@ -66,7 +66,7 @@
   --text-overline: 0.6875rem;
   --text-overline--line-height: 1.45;
   --text-numeral: 72px;
-  --text-numeral--line-height: 1.25;
+  --text-numeral--line-height: 1.37;
   --text-figure-large: 17px;
   --text-figure-large--line-height: 1.3;
   --text-figure: 14px;
@@ -74,7 +74,7 @@
   --text-figure-small: 11px;
   --text-figure-small--line-height: 1.3;
   --text-share-numeral: 140px;
-  --text-share-numeral--line-height: 1.15;
+  --text-share-numeral--line-height: 1.37;
   --text-share-title: 28px;
   --text-share-title--line-height: 1.3;
   --text-share-label: 22px;

@@ -1,8 +1,8 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { launchApp, pressButton } from '../support/app';
-import { getPad, passSets, startFirstSet, tapReps } from '../support/runner';
+import { advanceTime, launchApp, pressButton } from '../support/app';
+import { getPad, LOCK_MS, passSets, runToFinish, startFirstSet, tapReps } from '../support/runner';
 import { setUpActivity } from '../support/training';
 
 test('Android back in set 2 asks first and loses nothing', async () => {
@@ -16,4 +16,15 @@ test('Android back in set 2 asks first and loses nothing', async () => {
   await pressButton('Keep going');
 
   expect(getPad()).toHaveAccessibleName('Count a rep, 4 of 10');
+});
+
+test('Android back on Finish asks for the rating', async () => {
+  const { phone } = await setUpActivity();
+  await launchApp(phone);
+  await runToFinish();
+  await advanceTime(LOCK_MS);
+
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  expect(screen.getByText('Choose Easy, Good or Hard first.')).toBeOnTheScreen();
 });

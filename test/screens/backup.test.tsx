@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, launchApp, openTab, pressButton, toggleSwitch } from '../support/app';
+import { advanceTime, getTab, launchApp, openTab, pressButton, toggleSwitch } from '../support/app';
 import { createPickedFile, dumpTables, editExport, VERSION_1_EXPORT } from '../support/backup';
 import { createPhone, failWrites } from '../support/phone';
 import {
@@ -57,7 +57,7 @@ test('export, delete all and restore return identical data', async () => {
 
   expect(expectedTables.sessions.at(-1)).toMatchObject({ kind: 'test', rating: null });
   expect(dumpTables(phone)).toEqual(expectedTables);
-  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+  expect(getTab('Today')).toBeSelected();
   expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
   await openTab('Settings');
   expect(screen.getByRole('switch', { name: 'Haptics' })).not.toBeChecked();

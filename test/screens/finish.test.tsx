@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { updatePreferences } from '@/application/preferences';
+
 import {
   advanceTime,
   chooseOption,
@@ -111,6 +113,26 @@ describe('a train session', () => {
     expect(readSettings(phone)).toMatchObject({ current_index: 1, factor_percent: 106 });
   });
 
+  test('a failed write of the rating is shown', async () => {
+    const phone = await openFinish();
+    const restoreWrites = failWrites(phone);
+
+    await chooseOption(/^Easy/);
+
+    expect(screen.getByText('That could not be saved')).toBeOnTheScreen();
+    restoreWrites();
+  });
+
+  test('no reminder fires on the day of a session that awaits Done', async () => {
+    const { phone, runtime } = await setUpActivity(PUSH_UPS, { notificationPermission: 'granted' });
+    updatePreferences(runtime, { reminders: true });
+    await launchApp(phone);
+
+    await runToFinish();
+
+    expect(phone.device.getState().reminders[0].at).toBe(new Date('2027-01-15T18:00').getTime());
+  });
+
   test('after an early session, the day on which it was due can be taken off', async () => {
     const { phone } = await setUpActivity(PUSH_UPS, { time: '2027-01-14T09:00' });
     await launchApp(phone);
@@ -208,11 +230,12 @@ describe('Find Max', () => {
     expect(readSettings(phone).baseline).toBe(4);
   });
 
-  test('a result of 0 offers to type a number', async () => {
+  test('after a result of 0, a typed number plans the first session for today', async () => {
     await finishFindMax(0);
 
     await pressButton('Enter a number');
+    await pressButton('Create my plan');
 
-    expect(screen.getByRole('heading', { name: 'Your baseline' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
   });
 });

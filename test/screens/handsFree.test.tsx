@@ -53,6 +53,18 @@ test('a nose on the pad counts once', async () => {
   expect(getPad()).toHaveAccessibleName('Count a rep, 1 of 12');
 });
 
+test('a nose on the pad during the countdown counts nothing', async () => {
+  const { phone, runtime } = await setUpActivity(HANDS_FREE_PUSH_UPS);
+  updatePreferences(runtime, { hasSeenHandsFreeGuide: true });
+  await launchApp(phone);
+  await pressButton('Start');
+  await advanceTime(2000);
+
+  await tapReps(1);
+
+  expect(getPad()).toHaveAccessibleName('Count a rep, 0 of 12');
+});
+
 test('a sensor that stays silent for 10 s brings a hint to tap', async () => {
   await openFirstSet();
 

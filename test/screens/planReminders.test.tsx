@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   chooseOption,
+  getTab,
   lockPhone,
   openTab,
   pressButton,
@@ -136,5 +137,5 @@ test('tapping a reminder opens Today', async () => {
 
   await act(async () => phone.device.setState({ openedLink: { url } }));
 
-  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+  expect(getTab('Today')).toBeSelected();
 });

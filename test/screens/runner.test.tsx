@@ -10,6 +10,7 @@ import {
   startFirstSet,
   submitNumber,
   tapReps,
+  touchPad,
 } from '../support/runner';
 import { PLANK, setUpActivity } from '../support/training';
 
@@ -49,7 +50,7 @@ describe('counting', () => {
     const phone = await openFirstSet();
     phone.queries.length = 0;
 
-    fireEvent(getPad(), 'responderGrant');
+    touchPad();
 
     expect([phone.playedCues.at(-1), phone.triggeredHaptics.at(-1)]).toEqual(['rep', 'light']);
     expect(within(getPad()).getByText('1')).toBeOnTheScreen();
@@ -67,6 +68,19 @@ describe('counting', () => {
     await startFirstHold();
 
     expect(await listRenderedControls(() => advanceTime(1000))).toEqual(['timer']);
+  });
+
+  test.each([
+    ['two fingers that land together count once', 20, 1],
+    ['a tap beside a resting finger counts', 400, 2],
+  ])('%s', async (_description, delayMs, count) => {
+    await openFirstSet();
+
+    touchPad();
+    await advanceTime(delayMs);
+    touchPad(2);
+
+    expect(getPad()).toHaveAccessibleName(`Count a rep, ${count} of 12`);
   });
 
   test('a screen reader counts by activating the pad', async () => {
@@ -185,6 +199,18 @@ describe('leaving', () => {
     expect(getPad()).toHaveAccessibleName('Count a rep, 4 of 10');
   });
 
+  test('the quit dialog hides the runner from screen readers', async () => {
+    await openFirstSet();
+
+    await pressButton('Quit session');
+
+    expect(
+      screen
+        .getAllByRole('button')
+        .map(button => button.props['aria-label'] ?? button.props.accessibilityLabel),
+    ).toEqual(['Quit', 'Keep going']);
+  });
+
   test('quitting keeps the finished sets and leaves the plan as it was', async () => {
     const phone = await openFirstSet();
     await passSets(2);
@@ -260,4 +286,17 @@ test('a set that could not be written is kept and saved by the retry', async () 
 
   expect(listActuals(phone)).toEqual([12]);
   expect(screen.queryByText('That could not be saved')).not.toBeOnTheScreen();
+});
+
+test('the retry of a failed quit asks again', async () => {
+  const phone = await openFirstSet();
+  await passSets(1);
+  const restoreWrites = failWrites(phone);
+  await pressButton('Quit session');
+  await pressButton('Quit');
+  restoreWrites();
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Quit this session?')).toBeOnTheScreen();
 });

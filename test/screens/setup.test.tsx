@@ -115,6 +115,19 @@ describe('Baseline Setup', () => {
     expect(screen.getByLabelText('Baseline')).toHaveDisplayValue(text);
   });
 
+  test('a corrected number withdraws the retry of the previous one', async () => {
+    const { phone } = await setUpActivity({ ...PUSH_UPS, baseline: null });
+    await launchApp(phone);
+    await pressButton('Set your baseline');
+    const restoreWrites = failWrites(phone);
+    await pressButton('Create my plan');
+    restoreWrites();
+
+    typeText('Baseline', '20');
+
+    expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+  });
+
   test('a new baseline restarts the block after confirmation', async () => {
     await openEditorAfterSession();
     await pressButton(/^Set a new baseline/);

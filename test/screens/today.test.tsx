@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { chooseOption, launchApp, openTab } from '../support/app';
+import { chooseOption, getTab, launchApp, openTab, pressButton } from '../support/app';
 import {
   addActivity,
   completeBlock,
@@ -69,8 +69,19 @@ test('a widget tap opens Today on its activity', async () => {
     phone.device.setState({ openedLink: { url: `emberset://today/${plankId}` } }),
   );
 
-  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+  expect(getTab('Today')).toBeSelected();
   expect(screen.getByRole('heading', { name: 'Plank' })).toBeOnTheScreen();
+});
+
+test('a widget tap closes a dialog that was open on another tab', async () => {
+  const { phone } = await setUpActivity();
+  await launchApp(phone);
+  await openTab('Settings');
+  await pressButton('Delete all data');
+
+  await act(async () => phone.device.setState({ openedLink: { url: 'emberset://today' } }));
+
+  expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });
 
 test('a widget tap that launches the app opens its activity', async () => {

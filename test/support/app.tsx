@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { App } from '@/App';
 
@@ -43,7 +43,7 @@ export async function lockPhone(durationMs) {
   await setAppState('active');
 }
 
-export async function pressControl(role, name) {
+async function pressControl(role, name) {
   await act(async () => fireEvent.press(screen.getByRole(role, { name })));
   await advanceTime(0);
 }
@@ -51,7 +51,10 @@ export async function pressControl(role, name) {
 export const pressButton = name => pressControl('button', name);
 export const chooseOption = name => pressControl('radio', name);
 export const toggleSwitch = name => pressControl('switch', name);
-export const openTab = name => pressControl('tab', name);
+
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+export const getTab = name => screen.getByRole(TAB_ROLE, { name });
+export const openTab = name => pressControl(TAB_ROLE, name);
 
 export function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -14,9 +14,16 @@ export async function startFirstSet(buttonName = 'Start') {
   await advanceTime(COUNTDOWN_MS);
 }
 
+/** Puts a finger on the pad. `fingerCount` includes the fingers that are on it already. */
+export function touchPad(fingerCount = 1) {
+  fireEvent(getPad(), 'responderStart', {
+    nativeEvent: { touches: Array(fingerCount), timestamp: Date.now() },
+  });
+}
+
 export async function tapReps(repCount) {
   for (let index = 0; index < repCount; index += 1) {
-    fireEvent(getPad(), 'responderGrant');
+    touchPad();
     await advanceTime(0);
   }
 }

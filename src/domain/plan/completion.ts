@@ -11,7 +11,7 @@ import { getNextSession } from './projection';
 export type Outcome =
   | { type: 'rated'; rating: Rating }
   | { type: 'baselineMeasured'; source: 'test' | 'max'; baseline: number }
-  /** The result is declined or too low, and the same session stays next. */
+  /** The test result is declined, and the test stays next. */
   | { type: 'planKept' }
   /** The test result is declined, and the next block starts at the current baseline and factor. */
   | { type: 'testWaived' };
@@ -59,15 +59,18 @@ export function applyCompletion(
   return dayOffDate === null ? advancedPlan : takeDayOff(advancedPlan, dayOffDate);
 }
 
-/** The later date on which the running session was due, or null unless it was started early. */
+/**
+ * The later date on which the running session was due, or null unless it was started early. After
+ * the session's own date it is null too, because `plan` no longer holds that date's override.
+ */
 export function getEarlyDueDate(
   plan: Plan,
   today: LocalDate,
   sessionDate: LocalDate,
 ): LocalDate | null {
-  const dueDate = getNextSession(plan, sessionDate)?.date;
-  const isEarly = dueDate !== undefined && dueDate > sessionDate && dueDate >= today;
-  return isEarly && getBreakEndDate(plan, sessionDate) === null ? dueDate : null;
+  if (sessionDate !== today || getBreakEndDate(plan, today) !== null) return null;
+  const dueDate = getNextSession(plan, today)?.date;
+  return dueDate !== undefined && dueDate > today ? dueDate : null;
 }
 
 /** The outcome that Done proposes. Null while a train session is unrated or a measured result is too low. */

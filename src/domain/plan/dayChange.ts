@@ -2,7 +2,7 @@ import type { LocalDate } from '../localDate';
 import { findOverride } from './overrides';
 import { getBreakEndDate, type Plan } from './plan';
 import { getScheduleInput } from './projection';
-import { isAvailableDate } from './schedule';
+import { getWeekdayKind, isAvailableDate } from './schedule';
 
 /** How a date differs from the weekly pattern. */
 export type DayChange =
@@ -20,7 +20,10 @@ export function getDayChange(plan: Plan, today: LocalDate, date: LocalDate): Day
   if (!override || !isAvailableDate(getScheduleInput(plan, today), date)) return null;
 
   const isSkipped = override.kind === 'skip';
-  return override.pairedDate === null
-    ? { type: isSkipped ? 'dayOff' : 'added', otherDate: null }
-    : { type: isSkipped ? 'movedTo' : 'movedFrom', otherDate: override.pairedDate };
+  if (override.pairedDate !== null) {
+    return { type: isSkipped ? 'movedTo' : 'movedFrom', otherDate: override.pairedDate };
+  }
+  // A change of weekdays can make an override redundant. It is kept, for when they change back.
+  if (override.kind === getWeekdayKind(plan.settings.trainingDays, date)) return null;
+  return { type: isSkipped ? 'dayOff' : 'added', otherDate: null };
 }

@@ -1,4 +1,4 @@
-import { getWeekday, listDates, shiftDate, type LocalDate } from '../localDate';
+import { listDates, shiftDate, type LocalDate } from '../localDate';
 import { updateSettings, type DateOverride, type Plan } from './plan';
 import { getScheduleInput, projectSessions, projectSessionsUntil } from './projection';
 import { getFirstAvailableDate, getWeekdayKind, type OverrideKind } from './schedule';
@@ -91,19 +91,22 @@ export function undoOverride(plan: Plan, date: LocalDate): Plan {
     );
 }
 
-/**
- * Switches `weekday` on or off and drops the overrides on it, which the change makes redundant.
- * Returns null when `weekday` is the only training day.
- */
+/** Switches `weekday` on or off. Returns null when it is the only training day. */
 export function toggleTrainingDay(plan: Plan, weekday: number): Plan | null {
   const previousDays = plan.settings.trainingDays;
   const trainingDays = previousDays.includes(weekday)
     ? previousDays.filter(day => day !== weekday)
     : [...previousDays, weekday].sort((first, second) => first - second);
-  if (trainingDays.length === 0) return null;
+  return trainingDays.length === 0 ? null : updateSettings(plan, { trainingDays });
+}
 
+/** Starts a break. A session that was moved into it from a later date returns to that date. */
+export function takeBreak(plan: Plan, resumeDate: LocalDate): Plan {
   return plan.overrides
+    .filter(
+      ({ kind, date, pairedDate }) =>
+        kind === 'train' && date < resumeDate && pairedDate !== null && pairedDate >= resumeDate,
+    )
     .map(override => override.date)
-    .filter(date => getWeekday(date) === weekday)
-    .reduce(removeOverride, updateSettings(plan, { trainingDays }));
+    .reduce(undoOverride, updateSettings(plan, { resumeDate }));
 }

@@ -16,6 +16,7 @@ describe('a set in reps', () => {
     ['the target when no rep was counted', [], 12],
     ['the target when the only rep was undone', ['countRep', 'undoRep'], 12],
     ['a typed 0', [{ type: 'enterValue', value: 0 }], 0],
+    ['a typed 0 after "Undo rep"', [{ type: 'enterValue', value: 0 }, 'undoRep'], 0],
     ['reps added to a typed count', [{ type: 'enterValue', value: 9 }, 'countRep'], 10],
     ['at most 999', [{ type: 'enterValue', value: 999 }, 'countRep'], 999],
   ])('records %s', (_description, steps, expected) => {

@@ -79,7 +79,7 @@ function applyDeadlines(state: SessionState): SessionState {
 function interruptSession(state: SessionState): SessionState {
   const { phase } = state;
   if (phase.name === 'holding') return { ...state, phase: { ...phase, wasInterrupted: true } };
-  // A hold must not start while nobody watches the countdown.
+  // A hold must not start while the app is in the background.
   if (phase.name === 'countdown' && state.unit === 'seconds') {
     return { ...state, phase: { name: 'ready', startedAt: state.now } };
   }
@@ -109,7 +109,7 @@ function reduceCounting(
     case 'countRep':
       return setCount(clampToRange(count + 1, RESULT_RANGE));
     case 'undoRep':
-      return setCount(count > 1 ? count - 1 : null);
+      return count === 0 ? state : setCount(count - 1 || null);
     case 'enterValue':
       return setCount(clampToRange(event.value, RESULT_RANGE));
     case 'completeSet': {

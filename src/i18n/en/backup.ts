@@ -22,7 +22,8 @@ export const backup = {
     confirm: 'Restore',
     confirmReplace: 'Replace and restore',
     failedTitle: 'The restore did not finish',
-    failedBody: 'If your phone is full, free some space, then try again.',
+    failedBody:
+      'Your training may be restored without your settings. If your phone is full, free some space, then try again.',
     chooseAnother: 'Choose another file',
     rejectedBody: '{{reason}} Nothing on this phone was changed.',
   },

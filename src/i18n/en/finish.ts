@@ -1,5 +1,5 @@
 export const finish = {
-  title: { train: 'Session done', test: 'Test done', max: 'Max found' },
+  title: { train: 'Session done', test: 'Test done', max: 'Find Max done' },
   correctHint: 'Tap a set to correct it',
   correctResult: 'Correct result',
   ratingQuestion: 'How did it feel?',

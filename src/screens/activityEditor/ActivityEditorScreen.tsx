@@ -1,4 +1,9 @@
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  type NavigationAction,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { shallow } from 'zustand/shallow';
@@ -35,7 +40,7 @@ export function ActivityEditorScreen({ route }: ActivityEditorScreenProps): Reac
   const runtime = useRuntime();
   const { plans } = useReadModel();
   const selectActivity = useSelectActivity();
-  const { runWrite, retryWrite } = useWrite();
+  const { runWrite, retryWrite, clearFailure } = useWrite();
 
   // These keep their first values, so the screen stays intact while it closes after a deletion.
   const [activity] = useState(
@@ -48,8 +53,13 @@ export function ActivityEditorScreen({ route }: ActivityEditorScreenProps): Reac
 
   const [draft, setDraft] = useState<ActivityDraft>(initialDraft);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const guard = useLeaveGuard(!shallow(draft, initialDraft));
-  const updateDraft = (changes: Partial<ActivityDraft>): void => setDraft({ ...draft, ...changes });
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const leaveScreen = useLeaveGuard(!shallow(draft, initialDraft), setBlockedAction);
+
+  function updateDraft(changes: Partial<ActivityDraft>): void {
+    setDraft({ ...draft, ...changes });
+    clearFailure();
+  }
 
   function saveDraft(shouldSetBaseline: boolean): void {
     setHasSubmitted(true);
@@ -58,7 +68,7 @@ export function ActivityEditorScreen({ route }: ActivityEditorScreenProps): Reac
       if (activity) updateActivity(runtime, activity.id, draft);
       const activityId = activity?.id ?? createActivity(runtime, draft);
       selectActivity(activityId);
-      guard.leave(
+      leaveScreen(
         shouldSetBaseline
           ? StackActions.replace('BaselineSetup', { activityId })
           : StackActions.pop(),
@@ -80,7 +90,7 @@ export function ActivityEditorScreen({ route }: ActivityEditorScreenProps): Reac
       }
       footer={
         <>
-          <WriteErrorBanner onRetry={retryWrite && handleSave} />
+          <WriteErrorBanner onRetry={retryWrite} />
           <Button label={t('common.save')} onPress={handleSave} />
         </>
       }
@@ -108,22 +118,22 @@ export function ActivityEditorScreen({ route }: ActivityEditorScreenProps): Reac
         <ActivityActions
           activity={activity}
           onSetBaseline={() => saveDraft(true)}
-          onDeleted={() => guard.leave(StackActions.pop())}
+          onDeleted={() => leaveScreen(StackActions.pop())}
         />
       )}
       <ChoiceDialog
-        isOpen={guard.isAsking}
+        isOpen={blockedAction !== null}
         title={t('activity.discardDialog.title')}
         body={t('activity.discardDialog.body')}
         choices={[
           {
             label: t('activity.discardDialog.confirm'),
             variant: 'danger',
-            onPress: () => guard.leave(),
+            onPress: () => blockedAction && leaveScreen(blockedAction),
           },
         ]}
         cancelLabel={t('activity.discardDialog.cancel')}
-        onClose={guard.dismissQuestion}
+        onClose={() => setBlockedAction(null)}
       />
     </Screen>
   );

@@ -36,7 +36,7 @@ export function BaselineSetupScreen({ route }: BaselineSetupScreenProps): ReactN
   const navigation = useNavigation();
   const runtime = useRuntime();
   const startSession = useStartSession();
-  const { runWrite, retryWrite } = useWrite();
+  const { runWrite, retryWrite, clearFailure } = useWrite();
   const [{ activity, defaultRestSec }] = useState(() =>
     getPlan(runtime.readModelStore.getState(), route.params.activityId),
   );
@@ -51,6 +51,11 @@ export function BaselineSetupScreen({ route }: BaselineSetupScreenProps): ReactN
   function confirmAndRun(write: () => void): void {
     if (hasBaseline) setPendingWrite({ write });
     else runWrite(write);
+  }
+
+  function handleChangeText(changedText: string): void {
+    setText(changedText);
+    clearFailure();
   }
 
   function handleSubmit(): void {
@@ -80,7 +85,7 @@ export function BaselineSetupScreen({ route }: BaselineSetupScreenProps): ReactN
         <NumberField
           label={t('baseline.field')}
           text={text}
-          onChangeText={setText}
+          onChangeText={handleChangeText}
           onSubmit={handleSubmit}
           unit={unit}
           range={BASELINE_RANGES[unit]}

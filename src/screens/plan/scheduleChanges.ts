@@ -1,5 +1,11 @@
 import type { LocalDate } from '@/domain/localDate';
-import { addTrainingDate, moveSession, takeDayOff, undoOverride } from '@/domain/plan/overrides';
+import {
+  addTrainingDate,
+  moveSession,
+  takeBreak,
+  takeDayOff,
+  undoOverride,
+} from '@/domain/plan/overrides';
 import { updateSettings, type Plan } from '@/domain/plan/plan';
 import { formatDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
@@ -35,5 +41,10 @@ export function buildBreakChange(plans: Plan[], resumeDate: LocalDate | null): S
     resumeDate === null
       ? t('plan.notice.breakEnded')
       : t('plan.change.break', { date: formatDate(resumeDate, 'medium') });
-  return { title, plans, changePlan: plan => updateSettings(plan, { resumeDate }) };
+  return {
+    title,
+    plans,
+    changePlan: plan =>
+      resumeDate === null ? updateSettings(plan, { resumeDate }) : takeBreak(plan, resumeDate),
+  };
 }

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { saveSchedules } from '@/application/plans';
 import type { ReadModel } from '@/application/readModel';
@@ -55,9 +54,6 @@ export function usePlanEditing(): PlanEditing {
       submitWrite,
     };
   }, [runtime, runWrite]);
-
-  // A deep link can leave the tab while the sheet is open.
-  useFocusEffect(useCallback(() => actions.closeSheet, [actions]));
 
   const notice = latest?.readModel === readModel ? latest.notice : null;
   return { actions, sheetRequest, notice, retryWrite };

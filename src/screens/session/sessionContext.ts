@@ -15,3 +15,8 @@ export function useSessionStore(): SessionStore {
 export function useSession<Value>(selector: (session: SessionStoreState) => Value): Value {
   return useStore(useSessionStore(), selector);
 }
+
+/** The retry of a failed write of the session's progress, or null when it is stored. */
+export function useSaveRetry(): (() => void) | null {
+  return useSession(({ hasSaveFailed, save }) => (hasSaveFailed ? save : null));
+}

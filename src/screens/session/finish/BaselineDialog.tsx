@@ -9,13 +9,15 @@ import { ChoiceDialog } from '@/ui/ChoiceDialog';
 
 import { useSession } from '../sessionContext';
 
+/** What follows a result that is too low for a baseline. */
+export type NextStep = 'retry' | 'enterNumber' | 'postpone';
+
 type BaselineDialogProps = {
   isOpen: boolean;
   /** Null when the result is too low to be a baseline. */
   proposedOutcome: Outcome | null;
   onChoose: (outcome: Outcome) => void;
-  onRetry: () => void;
-  onEnterNumber: () => void;
+  onReject: (nextStep: NextStep) => void;
   onClose: () => void;
 };
 
@@ -24,14 +26,12 @@ export function BaselineDialog({
   isOpen,
   proposedOutcome,
   onChoose,
-  onRetry,
-  onEnterNumber,
+  onReject,
   onClose,
 }: BaselineDialogProps): ReactNode {
   const { unit, baseline } = useSession(({ plan }) => plan.activity);
   const total = useSession(({ state }) => summarizeResults(state.results).total);
   const dialogProps = { isOpen, onClose, cancelLabel: t('common.cancel') };
-  const keepPlan = (): void => onChoose({ type: 'planKept' });
 
   if (proposedOutcome === null) {
     return (
@@ -42,9 +42,17 @@ export function BaselineDialog({
           amount: formatSpokenAmount(BASELINE_RANGES[unit].min, unit),
         })}
         choices={[
-          { label: t('finish.tooLowDialog.retry'), onPress: onRetry },
-          { label: t('finish.tooLowDialog.enter'), variant: 'secondary', onPress: onEnterNumber },
-          { label: t('finish.tooLowDialog.later'), variant: 'secondary', onPress: keepPlan },
+          { label: t('finish.tooLowDialog.retry'), onPress: () => onReject('retry') },
+          {
+            label: t('finish.tooLowDialog.enter'),
+            variant: 'secondary',
+            onPress: () => onReject('enterNumber'),
+          },
+          {
+            label: t('finish.tooLowDialog.later'),
+            variant: 'secondary',
+            onPress: () => onReject('postpone'),
+          },
         ]}
       />
     );
@@ -58,7 +66,11 @@ export function BaselineDialog({
       body={t('finish.lowerDialog.body', values)}
       choices={[
         { label: t('finish.lowerDialog.accept', values), onPress: () => onChoose(proposedOutcome) },
-        { label: t('finish.lowerDialog.retake'), variant: 'secondary', onPress: keepPlan },
+        {
+          label: t('finish.lowerDialog.retake'),
+          variant: 'secondary',
+          onPress: () => onChoose({ type: 'planKept' }),
+        },
         {
           label: t('finish.lowerDialog.nextBlock'),
           variant: 'secondary',

@@ -1,4 +1,4 @@
-import { CommonActions, StackActions, type NavigationAction } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import Coffee from 'lucide-react-native/icons/coffee';
 import { useState, type ReactNode } from 'react';
 
@@ -15,6 +15,7 @@ import {
 } from '@/domain/plan/completion';
 import { isPrimaryActionLocked } from '@/domain/session/state';
 import { buildFinishedRecord } from '@/domain/statistics/sessionRecord';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useReadModel } from '@/hooks/useReadModel';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useWrite } from '@/hooks/useWrite';
@@ -30,25 +31,23 @@ import { ScreenTitle } from '@/ui/ScreenTitle';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
+import { buildBaselineSetupAction, RETURN_HOME } from '../navigationActions';
 import type { NumberRequestProps } from '../NumberSheet';
-import { useSession } from '../sessionContext';
-import { BaselineDialog } from './BaselineDialog';
+import { useSaveRetry, useSession } from '../sessionContext';
+import { BaselineDialog, type NextStep } from './BaselineDialog';
 import { RatingPicker } from './RatingPicker';
 import { ResultCard } from './ResultCard';
 import { UpNextCard } from './UpNextCard';
 
-type FinishViewProps = NumberRequestProps & {
-  onReturnHome: () => void;
-  onLeave: (action: NavigationAction) => void;
-};
-
-export function FinishView({ onRequestNumber, onReturnHome, onLeave }: FinishViewProps): ReactNode {
+export function FinishView({ onRequestNumber }: NumberRequestProps): ReactNode {
   const runtime = useRuntime();
   const { today } = useReadModel();
-  const { session, plan, state, isClosed, complete } = useSession(current => current);
+  const { session, plan, state, isClosed, complete, abandon } = useSession(current => current);
   const { runWrite, retryWrite } = useWrite();
+  const retrySave = useSaveRetry();
+  const leaveScreen = useLeaveGuard(true, handleDone);
   const [isDayOffTaken, setIsDayOffTaken] = useState(false);
-  const [isAsking, setIsAsking] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const { activityId, kind } = session;
   const title = t(`finish.title.${kind}`);
@@ -63,31 +62,32 @@ export function FinishView({ onRequestNumber, onReturnHome, onLeave }: FinishVie
     dayOffDate: isDayOffTaken ? earlyDueDate : null,
   });
 
-  function completeWith(chosenOutcome: Outcome, navigate = onReturnHome): void {
+  function completeWith(chosenOutcome: Outcome): void {
     runWrite(() => {
       complete(buildCompletion(chosenOutcome));
-      navigate();
+      leaveScreen(RETURN_HOME);
     });
   }
 
   function handleDone(): void {
     if (isClosed || isPrimaryActionLocked(state, runtime.clock.now())) return;
-    if (outcome === null || isLowerTestResult(plan, outcome)) setIsAsking(true);
+    if (outcome === null || isLowerTestResult(plan, outcome)) setHasSubmitted(true);
     else completeWith(outcome);
   }
 
-  function restartSession(): void {
-    startSession(runtime, activityId, kind === 'max' ? 'max' : 'planned');
-    onLeave(StackActions.replace('Session'));
+  /** A result that is too low for a baseline ends the session early, so the day stays open. */
+  function rejectResult(nextStep: NextStep): void {
+    runWrite(() => {
+      abandon(state.phase.startedAt);
+      if (nextStep === 'postpone') return leaveScreen(RETURN_HOME);
+      if (nextStep === 'enterNumber') return leaveScreen(buildBaselineSetupAction(activityId));
+      startSession(runtime, activityId, kind === 'max' ? 'max' : 'planned');
+      leaveScreen(StackActions.replace('Session'));
+    });
   }
 
-  function openBaselineSetup(): void {
-    onLeave(
-      CommonActions.reset({
-        routes: [{ name: 'Home' }, { name: 'BaselineSetup', params: { activityId } }],
-      }),
-    );
-  }
+  // The rating can change after Done failed, so its retry starts over unless the session is stored.
+  const retryDone = retryWrite && (isClosed ? retryWrite : handleDone);
 
   const position = {
     train: t('common.sessionPosition', {
@@ -102,9 +102,9 @@ export function FinishView({ onRequestNumber, onReturnHome, onLeave }: FinishVie
     <Screen
       footer={
         <>
-          <WriteErrorBanner onRetry={retryWrite && (isClosed ? retryWrite : handleDone)} />
+          <WriteErrorBanner onRetry={retryDone ?? retrySave} />
           <FieldError
-            message={isAsking && isUnrated ? t('finish.ratingRequired') : null}
+            message={hasSubmitted && isUnrated ? t('finish.ratingRequired') : null}
             className="text-center"
           />
           <Button label={t('finish.done')} onPress={handleDone} />
@@ -129,12 +129,11 @@ export function FinishView({ onRequestNumber, onReturnHome, onLeave }: FinishVie
       <UpNextCard nextPlan={outcome && applyCompletion(plan, buildCompletion(outcome))} />
       {kind !== 'train' && (
         <BaselineDialog
-          isOpen={isAsking}
+          isOpen={hasSubmitted}
           proposedOutcome={outcome}
           onChoose={completeWith}
-          onRetry={() => completeWith({ type: 'planKept' }, restartSession)}
-          onEnterNumber={() => completeWith({ type: 'planKept' }, openBaselineSetup)}
-          onClose={() => setIsAsking(false)}
+          onReject={rejectResult}
+          onClose={() => setHasSubmitted(false)}
         />
       )}
     </Screen>

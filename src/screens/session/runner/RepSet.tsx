@@ -10,33 +10,9 @@ import { Button, BUTTON_IN_ROW, ButtonRow } from '@/ui/Button';
 
 import type { NumberRequestProps } from '../NumberSheet';
 import { useSession, useSessionStore } from '../sessionContext';
+import { RepPad } from './RepPad';
 import { SetRing } from './SetRing';
 import { useHandsFreeCounting } from './useHandsFreeCounting';
-
-const PAD_ACTIONS = [{ name: 'activate' }];
-
-/** Counts at touch-down, without the delays of a Pressable. */
-function RepPad({ onCount, children }: { onCount: () => void; children: ReactNode }): ReactNode {
-  const count = useSession(({ state }) => getCurrentValue(state));
-  const goal = useSession(({ state }) => getCurrentTarget(state));
-  return (
-    <View
-      accessible
-      role="button"
-      aria-label={t(goal > 0 ? 'runner.reps.pad' : 'runner.reps.padWithoutGoal', {
-        value: count,
-        goal,
-      })}
-      accessibilityActions={PAD_ACTIONS}
-      onAccessibilityAction={onCount}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={onCount}
-      className="flex-1 select-none"
-    >
-      {children}
-    </View>
-  );
-}
 
 function RepControls({ onRequestNumber }: NumberRequestProps): ReactNode {
   const { clock } = useRuntime();
@@ -117,8 +93,10 @@ export function RepSet({ canStart, isHandsFree, onRequestNumber }: RepSetProps):
   }, [canStart, dispatch, phaseName]);
 
   function handleCount(): void {
-    // A nose that touches the pad also covers the sensor, which counts that rep.
-    if (!isSensorCovered()) dispatch({ type: 'countRep' });
+    // A nose that touches the pad also covers the sensor, which counts that rep. During the
+    // countdown the sensor is off and cannot tell.
+    const isLeftToSensor = isHandsFree && (phaseName !== 'counting' || isSensorCovered());
+    if (!isLeftToSensor) dispatch({ type: 'countRep' });
   }
 
   const handsFreeHint = t(isSensorSilent ? 'runner.handsFree.silentHint' : 'runner.handsFree.hint');

@@ -5,7 +5,10 @@ import { Text, type TextColor } from '@/ui/Text';
 /** The font size as a fraction of the ring's diameter, by the number of characters. */
 const FONT_SIZE_RATIOS: Record<number, number> = { 1: 0.44, 2: 0.44, 3: 0.36, 4: 0.29 };
 const MIN_FONT_SIZE_RATIO = 0.235;
-const LINE_HEIGHT_RATIO = 1.2;
+
+/** iOS does not center text in a line shorter than the font's own, so a margin tightens it instead. */
+const MARGIN_RATIO = -0.1;
+const LINE_HEIGHT_RATIO = 1.37;
 
 type RingNumeralProps = { text: string; diameter: number; color?: TextColor };
 
@@ -17,7 +20,11 @@ export function RingNumeral({ text, diameter, color }: RingNumeralProps): ReactN
       variant="numeral"
       color={color}
       className="tabular-nums"
-      style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
+      style={{
+        fontSize,
+        lineHeight: fontSize * LINE_HEIGHT_RATIO,
+        marginVertical: fontSize * MARGIN_RATIO,
+      }}
     >
       {text}
     </Text>

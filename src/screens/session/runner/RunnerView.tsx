@@ -13,9 +13,11 @@ import type { NumberRequestProps } from '../NumberSheet';
 import { useSession, useSessionStore } from '../sessionContext';
 import { HandsFreeGuide } from './HandsFreeGuide';
 import { HoldSet } from './HoldSet';
+import { QuitGuard } from './QuitGuard';
 import { RepSet } from './RepSet';
 import { RestView } from './RestView';
 import { RunnerHeader } from './RunnerHeader';
+import { useSessionTimer } from './useSessionTimer';
 
 /** Asks for the notification permission before the first set of a session with rests. */
 function useIsPermissionSettled(): boolean {
@@ -36,9 +38,7 @@ function useIsPermissionSettled(): boolean {
   return isSettled;
 }
 
-type RunnerViewProps = NumberRequestProps & { banner: ReactNode };
-
-export function RunnerView({ banner, onRequestNumber }: RunnerViewProps): ReactNode {
+export function RunnerView({ onRequestNumber }: NumberRequestProps): ReactNode {
   const { keepAwake } = useRuntime();
   const { unit, pushUpSensor } = useSession(({ plan }) => plan.activity);
   const isResting = useSession(({ state }) => state.phase.name === 'resting');
@@ -48,6 +48,7 @@ export function RunnerView({ banner, onRequestNumber }: RunnerViewProps): ReactN
   const isHandsFree = usePreference('handsFree') && isHandsFreeAvailable;
   const hasSeenGuide = usePreference('hasSeenHandsFreeGuide');
 
+  useSessionTimer(useSessionStore());
   useEffect(() => keepAwake.activate(), [keepAwake]);
 
   function renderPhase(): ReactNode {
@@ -69,7 +70,7 @@ export function RunnerView({ banner, onRequestNumber }: RunnerViewProps): ReactN
       <View className="flex-1 overflow-hidden">
         <View className="z-10 gap-3 px-screen pt-2">
           <RunnerHeader hasHandsFreeSwitch={isHandsFreeAvailable && hasSeenGuide && !isResting} />
-          {banner}
+          <QuitGuard />
         </View>
         {renderPhase()}
       </View>

@@ -3,7 +3,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 
-import { savePlans } from '@/application/plans';
+import { saveSchedules } from '@/application/plans';
 import { WriteErrorBanner } from '@/components/WriteErrorBanner';
 import type { LocalDate } from '@/domain/localDate';
 import { getBreakEndDate, updateSettings, type Plan } from '@/domain/plan/plan';
@@ -54,7 +54,7 @@ export function DayStatusCard({ plan, nextSession, today }: DayStatusCardProps):
           variant="ghost"
           size="compact"
           onPress={() =>
-            runWrite(() => savePlans(runtime, [updateSettings(plan, { resumeDate: null })]))
+            runWrite(() => saveSchedules(runtime, [updateSettings(plan, { resumeDate: null })]))
           }
         />
       </ListGroup>

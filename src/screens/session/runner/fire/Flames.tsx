@@ -29,6 +29,10 @@ const LAYERS = [
 ];
 const SPARK_INDEXES = Array.from({ length: 10 }, (_, index) => index);
 
+/** The CPU redraws the paths on every frame, so they are drawn small and scaled up on the GPU. */
+const UPSCALE = 2;
+const UPSCALE_STYLE = { transform: [{ scale: UPSCALE }] };
+
 const LOOP_DURATION_MS = 9000;
 /** The height of the flames at the lowest intensity, and what a flare adds, as fractions of the full height. */
 const MIN_SCALE = 0.3;
@@ -100,12 +104,14 @@ export function Flames({ size, intensity, flareTrigger }: FlamesProps): ReactNod
   }, [flare, flareTrigger]);
 
   return (
-    <View testID="fire-flames" className="absolute items-center justify-center">
-      <Svg width={size} height={size} viewBox={FIRE_VIEW_BOX}>
-        {LAYERS.map(layer => (
-          <Layer key={layer.color} layer={layer} time={time} scale={scale} />
-        ))}
-      </Svg>
+    <View testID="fire-flames" className="absolute inset-0 items-center justify-center">
+      <View style={UPSCALE_STYLE}>
+        <Svg width={size / UPSCALE} height={size / UPSCALE} viewBox={FIRE_VIEW_BOX}>
+          {LAYERS.map(layer => (
+            <Layer key={layer.color} layer={layer} time={time} scale={scale} />
+          ))}
+        </Svg>
+      </View>
       {SPARK_INDEXES.map(index => (
         <SparkDot
           key={index}

@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { getTickDelayMs, isSessionExpired } from '@/domain/session/state';
+import { getTickDelayMs } from '@/domain/session/state';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { SessionStore } from '@/stores/sessionStore';
 
@@ -9,12 +9,11 @@ import type { SessionStore } from '@/stores/sessionStore';
  * Ticks the session whenever its displayed time changes. No tick runs in the background: one
  * would end the rest and cancel the alert that the user is waiting for.
  */
-export function useSessionTimer(store: SessionStore, onExpired: () => void): void {
+export function useSessionTimer(store: SessionStore): void {
   const { clock } = useRuntime();
-  const handleExpired = useEffectEvent(onExpired);
 
   useEffect(() => {
-    const { session, dispatch, scheduleAlert } = store.getState();
+    const { dispatch, scheduleAlert } = store.getState();
     let timeout: ReturnType<typeof setTimeout> | undefined;
     let isInBackground = false;
 
@@ -28,8 +27,6 @@ export function useSessionTimer(store: SessionStore, onExpired: () => void): voi
 
     function resumeSession(): void {
       isInBackground = false;
-      if (isSessionExpired(session.startedAt, store.getState().state.phase, clock.now()))
-        return handleExpired();
       dispatch({ type: 'tick' });
       // The user may have granted the permission in the system settings.
       if (store.getState().isAlertDenied) scheduleAlert();
