@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { toLocalDate } from '@/domain/localDate';
 import { formatDate } from '@/i18n/formatDate';
-import { Button, BUTTON_IN_ROW, ButtonRow } from '@/ui/Button';
+import { ButtonRow, RowButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';
 import { ScreenTitle } from '@/ui/ScreenTitle';
@@ -15,14 +15,6 @@ import { DeviceOutput } from './DeviceOutput';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SENSOR_COVER_MS = 250;
-
-function PanelButton(props: {
-  label: string;
-  isDisabled?: boolean;
-  onPress: () => void;
-}): ReactNode {
-  return <Button {...props} variant="secondary" size="compact" className={BUTTON_IN_ROW} />;
-}
 
 type PanelProps = { preview: Preview; onReload: () => void };
 
@@ -46,24 +38,21 @@ export function Panel({ preview, onReload }: PanelProps): ReactNode {
       <ScreenTitle title="Preview" subtitle={formatDate(toLocalDate(shownTime), 'long')} />
       <Card>
         <ButtonRow>
-          <PanelButton
+          <RowButton
             label="Load sample data"
             onPress={() => void preview.replaceData().then(onReload)}
           />
-          <PanelButton label="Reset" onPress={() => void preview.replaceData([]).then(onReload)} />
-          <PanelButton
-            label="Previous day"
-            onPress={() => setTime(services.clock.now() - DAY_MS)}
-          />
-          <PanelButton label="Next day" onPress={() => setTime(services.clock.now() + DAY_MS)} />
-          <PanelButton label="Real date" onPress={() => setTime(Date.now())} />
-          <PanelButton label="Relaunch" onPress={onReload} />
-          <PanelButton
+          <RowButton label="Reset" onPress={() => void preview.replaceData([]).then(onReload)} />
+          <RowButton label="Previous day" onPress={() => setTime(services.clock.now() - DAY_MS)} />
+          <RowButton label="Next day" onPress={() => setTime(services.clock.now() + DAY_MS)} />
+          <RowButton label="Real date" onPress={() => setTime(Date.now())} />
+          <RowButton label="Relaunch" onPress={onReload} />
+          <RowButton
             label="Cover the sensor"
             isDisabled={!state.isSensorListening}
             onPress={coverSensor}
           />
-          <PanelButton
+          <RowButton
             label="End the rest"
             isDisabled={!state.restAlert}
             onPress={() => state.restAlert && setTime(state.restAlert.at)}

@@ -67,6 +67,18 @@ export function DateTile({ date, status, detail, className }: DateTileProps): Re
   );
 }
 
+/** A date with its weekday, at the start of a list row. */
+export function RowDateTile({ date, status }: Pick<DateTileProps, 'date' | 'status'>): ReactNode {
+  return (
+    <DateTile
+      date={date}
+      status={status}
+      detail={formatDate(date, 'weekdayShort')}
+      className="w-11.5"
+    />
+  );
+}
+
 function renderDetail(
   { plannedSession, change, isToday }: CalendarDay,
   status: DayStatus,

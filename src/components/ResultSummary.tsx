@@ -6,8 +6,8 @@ import { summarizeResults, type Session, type SetResult } from '@/domain/session
 import { formatDuration, formatSignedNumber } from '@/i18n/formatAmount';
 import { t } from '@/i18n/translate';
 import { StatRow } from '@/ui/StatRow';
-import { Text } from '@/ui/Text';
 
+import { LargeAmount } from './LargeAmount';
 import { SetBarChart } from './SetBarChart';
 import { buildResultBars } from './setBars';
 
@@ -57,13 +57,8 @@ export function ResultSummary({
   ];
   return (
     <>
-      <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="numeral" className="dark:text-highlight">
-          {total}
-        </Text>
-        <Text variant="heading" color="muted">
-          {t(`common.unit.${unit}`, { count: total })}
-        </Text>
+      <View accessible>
+        <LargeAmount value={total} label={t(`common.unit.${unit}`, { count: total })} />
       </View>
       <StatRow stats={session.kind === 'test' ? [...testStats, durationStat] : [durationStat]} />
     </>

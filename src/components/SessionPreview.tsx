@@ -7,6 +7,7 @@ import { t } from '@/i18n/translate';
 import { StatRow, type Stat } from '@/ui/StatRow';
 import { Text } from '@/ui/Text';
 
+import { LargeAmount } from './LargeAmount';
 import { SetBarChart } from './SetBarChart';
 import { buildPlannedBars } from './setBars';
 
@@ -22,14 +23,10 @@ export function SessionPreview({ session, unit, extraStat }: SessionPreviewProps
   if (session.kind === 'test') {
     return (
       <View accessible className="gap-1">
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text variant="numeral" className="dark:text-highlight">
-            {session.goal}
-          </Text>
-          <Text variant="heading" color="muted">
-            {t(`common.testGoal.${unit}`, { count: session.goal })}
-          </Text>
-        </View>
+        <LargeAmount
+          value={session.goal}
+          label={t(`common.testGoal.${unit}`, { count: session.goal })}
+        />
         <Text color="muted">{t('common.testGoal.description')}</Text>
       </View>
     );

@@ -66,9 +66,15 @@ export function Button({
   );
 }
 
-/** Lays buttons with `className={BUTTON_IN_ROW}` side by side, and stacks them when their labels do not fit. */
+/** Lays `RowButton`s side by side, and stacks them when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   return <View className="flex-row flex-wrap gap-2">{children}</View>;
 }
 
-export const BUTTON_IN_ROW = 'min-w-[46%] shrink grow';
+type RowButtonProps = Omit<ButtonProps, 'variant' | 'size' | 'className'>;
+
+export function RowButton(props: RowButtonProps): ReactNode {
+  return (
+    <Button {...props} variant="secondary" size="compact" className="min-w-[46%] shrink grow" />
+  );
+}

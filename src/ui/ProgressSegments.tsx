@@ -8,7 +8,12 @@ const SEGMENT_CLASS_NAMES = {
   test: 'bg-highlight',
 };
 
-export type SegmentStatus = keyof typeof SEGMENT_CLASS_NAMES;
+type SegmentStatus = keyof typeof SEGMENT_CLASS_NAMES;
+
+export function getSegmentStatus(index: number, currentIndex: number): SegmentStatus {
+  if (index === currentIndex) return 'current';
+  return index < currentIndex ? 'done' : 'pending';
+}
 
 type ProgressSegmentsProps = { label: string; segments: SegmentStatus[] };
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { t } from '@/i18n/translate';
-import { Button, BUTTON_IN_ROW, ButtonRow } from '@/ui/Button';
+import { ButtonRow, RowButton } from '@/ui/Button';
 
 import { OutcomeBanner } from './OutcomeBanner';
 import { ShareCard, type ShareCardProps } from './ShareCard';
@@ -13,27 +13,21 @@ import { useCardSharing } from './useCardSharing';
 /** "Share card" and "Save to photos". A message appears above them, where it is sure to be in view. */
 export function ShareActions({ activity, record }: ShareCardProps): ReactNode {
   const { cardRef, outcome, isBusy, runAction } = useCardSharing();
-  const buttonProps = {
-    variant: 'secondary',
-    size: 'compact',
-    className: BUTTON_IN_ROW,
-    isDisabled: isBusy,
-  } as const;
 
   return (
     <View className="gap-2">
       {outcome && <OutcomeBanner outcome={outcome} />}
       <ButtonRow>
-        <Button
-          {...buttonProps}
+        <RowButton
           icon={Share}
           label={t('share.shareCard')}
+          isDisabled={isBusy}
           onPress={() => runAction('share')}
         />
-        <Button
-          {...buttonProps}
+        <RowButton
           icon={Download}
           label={t('share.saveToPhotos')}
+          isDisabled={isBusy}
           onPress={() => runAction('save')}
         />
       </ButtonRow>

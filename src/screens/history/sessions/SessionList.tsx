@@ -8,7 +8,7 @@ import { SectionLabel } from '@/ui/SectionLabel';
 
 import { buildListItems, type ListItem } from './listItems';
 import { NoSessions } from './NoSessions';
-import { SessionRow } from './SessionRow';
+import { RecordedSessionRow } from './RecordedSessionRow';
 import { useSessionPages } from './useSessionPages';
 
 /** Within this many points of the top, the list scrolls up to a new session instead of staying put. */
@@ -25,7 +25,7 @@ export function SessionList({ activity: { id, unit }, readModel }: SessionListPr
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) =>
       item.type === 'session' ? (
-        <SessionRow item={item} unit={unit} />
+        <RecordedSessionRow item={item} unit={unit} />
       ) : (
         <View className="mx-screen px-1 py-2.5">
           <SectionLabel label={formatDate(item.date, 'monthAndYear')} />

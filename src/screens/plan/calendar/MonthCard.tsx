@@ -6,8 +6,8 @@ import { getMonthRange, type LocalDate } from '@/domain/localDate';
 import type { Plan } from '@/domain/plan/plan';
 import { useReadModel } from '@/hooks/useReadModel';
 import { t } from '@/i18n/translate';
+import { Badge } from '@/ui/Badge';
 import { SURFACE_CLASS_NAME } from '@/ui/Card';
-import { Text } from '@/ui/Text';
 
 import { DayButton } from './DayButton';
 import { Legend } from './Legend';
@@ -38,11 +38,7 @@ export function MonthCard({ plans, activityId, selectedDate }: MonthCardProps): 
       onPress={showAnchorMonth}
       className="min-h-touch justify-center active:opacity-60"
     >
-      <View className="rounded-full bg-accent-tint px-2.5 py-1">
-        <Text variant="figure" color="accentText">
-          {t('plan.today')}
-        </Text>
-      </View>
+      <Badge label={t('plan.today')} isFixedSize />
     </Pressable>
   );
   return (

@@ -12,7 +12,7 @@ import { ListRow } from '@/ui/ListRow';
 import { SectionLabel } from '@/ui/SectionLabel';
 
 import { summarizePlannedSession } from '../describePlan';
-import { SessionRow } from './SessionRow';
+import { PlannedSessionRow } from './PlannedSessionRow';
 
 function ActivityRow({ plan }: { plan: Plan }): ReactNode {
   const navigation = useNavigation();
@@ -35,7 +35,7 @@ function ActivityRow({ plan }: { plan: Plan }): ReactNode {
     ...(test ? [t('plan.overview.testOn', { date: formatUpcomingDate(test.date, today) })] : []),
   ];
   return (
-    <SessionRow
+    <PlannedSessionRow
       activity={activity}
       session={session}
       title={activity.name}

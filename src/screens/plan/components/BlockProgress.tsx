@@ -6,13 +6,8 @@ import type { Plan } from '@/domain/plan/plan';
 import { getTestDate } from '@/domain/plan/projection';
 import { useReadModel } from '@/hooks/useReadModel';
 import { t } from '@/i18n/translate';
-import { ProgressSegments, type SegmentStatus } from '@/ui/ProgressSegments';
+import { getSegmentStatus, ProgressSegments } from '@/ui/ProgressSegments';
 import { Text } from '@/ui/Text';
-
-function getSegmentStatus(index: number, currentIndex: number): SegmentStatus {
-  if (index === currentIndex) return 'current';
-  return index < currentIndex ? 'done' : 'pending';
-}
 
 export function BlockProgress({ plan }: { plan: Plan }): ReactNode {
   const { today } = useReadModel();

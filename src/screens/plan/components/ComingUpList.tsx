@@ -14,7 +14,7 @@ import { SectionLabel } from '@/ui/SectionLabel';
 import { Text } from '@/ui/Text';
 
 import { formatSessionName } from '../describePlan';
-import { SessionRow } from './SessionRow';
+import { PlannedSessionRow } from './PlannedSessionRow';
 
 /** Adds what the row's date tile leaves open: today, tomorrow or another month. */
 function formatTitle(name: string, date: LocalDate, today: LocalDate): string {
@@ -53,7 +53,7 @@ export function ComingUpList({ plan }: { plan: Plan }): ReactNode {
       </View>
       <ListGroup>
         {sessions.map(session => (
-          <SessionRow
+          <PlannedSessionRow
             key={session.index}
             activity={activity}
             session={session}
@@ -62,7 +62,7 @@ export function ComingUpList({ plan }: { plan: Plan }): ReactNode {
           />
         ))}
         {nextBlockStart && (
-          <SessionRow
+          <PlannedSessionRow
             activity={activity}
             session={nextBlockStart}
             title={formatTitle(

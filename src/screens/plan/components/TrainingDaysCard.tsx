@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { cx } from 'tailwind-variants';
 
+import { CardTitleRow } from '@/components/CardTitleRow';
 import { getWeekday, getWeekRange, listDates, type LocalDate } from '@/domain/localDate';
 import { toggleTrainingDay } from '@/domain/plan/overrides';
 import type { Plan } from '@/domain/plan/plan';
@@ -56,14 +57,10 @@ export function TrainingDaysCard({ plan }: { plan: Plan }): ReactNode {
 
   return (
     <Card className="gap-2.5">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text role="heading" variant="label">
-          {t('plan.trainingDays.title')}
-        </Text>
-        <Text variant="caption" color="muted">
-          {t('plan.trainingDays.count', { count: trainingDays.length })}
-        </Text>
-      </View>
+      <CardTitleRow
+        title={t('plan.trainingDays.title')}
+        caption={t('plan.trainingDays.count', { count: trainingDays.length })}
+      />
       <View className="-mx-2 flex-row gap-0.75">
         {listDates(getWeekRange(today, firstWeekday)).map(date => (
           <WeekdayToggle

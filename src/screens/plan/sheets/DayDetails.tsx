@@ -61,7 +61,7 @@ export function DayDetails({ plan, day, hasOtherActivities }: DayDetailsProps): 
       <SheetHeading
         overline={formatOverline({ plan, day })}
         title={formatDate(date, 'long')}
-        badge={isForecast ? t('plan.day.forecast') : undefined}
+        badgeLabel={isForecast ? t('plan.day.forecast') : undefined}
         backRequest={hasOtherActivities ? { type: 'day', date, activityId: null } : undefined}
       />
       <RecordedSessions day={day} unit={plan.activity.unit} />

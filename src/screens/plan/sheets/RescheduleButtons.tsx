@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import type { LocalDate } from '@/domain/localDate';
 import type { Plan } from '@/domain/plan/plan';
 import { t } from '@/i18n/translate';
-import { Button, BUTTON_IN_ROW, ButtonRow } from '@/ui/Button';
+import { ButtonRow, RowButton } from '@/ui/Button';
 
 import { usePlanActions } from '../planActions';
 import { buildDayOffChange } from '../scheduleChanges';
@@ -21,20 +21,16 @@ export function RescheduleButtons({ plans, date, activityId }: RescheduleButtons
   const { openSheet, applyChange } = usePlanActions();
   return (
     <ButtonRow>
-      <Button
+      <RowButton
         label={t(plans.length > 1 ? 'plan.day.moveAll' : 'plan.day.move')}
         icon={CalendarArrowDown}
-        variant="secondary"
-        size="compact"
-        className={BUTTON_IN_ROW}
+
         onPress={() => openSheet({ type: 'move', date, activityId })}
       />
-      <Button
+      <RowButton
         label={t('plan.day.takeOff')}
         icon={Coffee}
-        variant="secondary"
-        size="compact"
-        className={BUTTON_IN_ROW}
+
         onPress={() => applyChange(buildDayOffChange(plans, date))}
       />
     </ButtonRow>

@@ -3,17 +3,16 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CardHeading } from '@/components/CardHeading';
 import { t } from '@/i18n/translate';
-import { Badge } from '@/ui/Badge';
 import { IconButton } from '@/ui/IconButton';
-import { Text } from '@/ui/Text';
 
 import { usePlanActions, type SheetRequest } from '../planActions';
 
 type SheetHeadingProps = {
   overline: string;
   title: string;
-  badge?: string;
+  badgeLabel?: string;
   /** The content to return to. Without it, the heading's button closes the sheet. */
   backRequest?: SheetRequest;
 };
@@ -21,7 +20,7 @@ type SheetHeadingProps = {
 export function SheetHeading({
   overline,
   title,
-  badge,
+  badgeLabel,
   backRequest,
 }: SheetHeadingProps): ReactNode {
   const { openSheet, closeSheet } = usePlanActions();
@@ -34,17 +33,7 @@ export function SheetHeading({
           onPress={() => openSheet(backRequest)}
         />
       )}
-      <View className="flex-1 gap-0.5">
-        <Text variant="overline" color="muted">
-          {overline}
-        </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text role="heading" variant="title" className="shrink">
-            {title}
-          </Text>
-          {badge !== undefined && <Badge label={badge} />}
-        </View>
-      </View>
+      <CardHeading overline={overline} title={title} badgeLabel={badgeLabel} isInRow />
       {!backRequest && <IconButton icon={X} label={t('common.close')} onPress={closeSheet} />}
     </View>
   );

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { getCurrentTarget, getCurrentValue, isPrimaryActionLocked } from '@/domain/session/state';
 import { useRuntime } from '@/hooks/useRuntime';
 import { t } from '@/i18n/translate';
-import { Button, BUTTON_IN_ROW, ButtonRow } from '@/ui/Button';
+import { Button, ButtonRow, RowButton } from '@/ui/Button';
 
 import type { NumberRequestProps } from '../NumberSheet';
 import { useSession, useSessionStore } from '../sessionContext';
@@ -45,21 +45,17 @@ function RepControls({ onRequestNumber }: NumberRequestProps): ReactNode {
   return (
     <View className="gap-2.5 px-screen pb-3">
       <ButtonRow>
-        <Button
+        <RowButton
           label={t('runner.reps.undo')}
           icon={Undo2}
-          variant="secondary"
-          size="compact"
-          className={BUTTON_IN_ROW}
+
           isDisabled={!hasCount}
           onPress={() => dispatch({ type: 'undoRep' })}
         />
-        <Button
+        <RowButton
           label={t('runner.reps.enter')}
           icon={Keyboard}
-          variant="secondary"
-          size="compact"
-          className={BUTTON_IN_ROW}
+
           isDisabled={!isCounting}
           onPress={requestCount}
         />

@@ -14,7 +14,7 @@ import { joinParts } from '@/i18n/formatAmount';
 import { t } from '@/i18n/translate';
 import { IconButton } from '@/ui/IconButton';
 import { NavigationBar } from '@/ui/NavigationBar';
-import { ProgressSegments, type SegmentStatus } from '@/ui/ProgressSegments';
+import { getSegmentStatus, ProgressSegments } from '@/ui/ProgressSegments';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { useSession } from '../sessionContext';
@@ -29,11 +29,6 @@ function describePosition({ kind, method, phase, results, targets }: SessionStat
   return method === 'SURGE' && index === SURGE_PEAK_INDEX
     ? joinParts([position, t('runner.peak')])
     : position;
-}
-
-function getSegmentStatus(index: number, doneCount: number): SegmentStatus {
-  if (index === doneCount) return 'current';
-  return index < doneCount ? 'done' : 'pending';
 }
 
 export function RunnerHeader({ hasHandsFreeSwitch }: { hasHandsFreeSwitch: boolean }): ReactNode {

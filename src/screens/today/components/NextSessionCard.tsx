@@ -39,7 +39,7 @@ export function NextSessionCard({ plan, session, isDue }: NextSessionCardProps):
               blockLength: settings.blockLength,
             }),
           ])}
-          badge={t('common.load', { percent: session.factorPercent })}
+          badgeLabel={t('common.load', { percent: session.factorPercent })}
         />
       )}
       <SessionPreview

@@ -1,18 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MethodChart } from '@/components/MethodChart';
+import { SetBaselineButton } from '@/components/SetBaselineButton';
 import type { Activity } from '@/domain/activity';
 import { t } from '@/i18n/translate';
-import { Button } from '@/ui/Button';
 import { FeatureCard } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 
 import { ActivityHeading } from './ActivityHeading';
 
 export function NoBaselineCard({ activity }: { activity: Activity }): ReactNode {
-  const navigation = useNavigation();
   return (
     <FeatureCard className="gap-4">
       <ActivityHeading activity={activity} overline={t(`common.method.${activity.method}`)} />
@@ -20,10 +18,7 @@ export function NoBaselineCard({ activity }: { activity: Activity }): ReactNode 
         <MethodChart method={activity.method} size="small" />
       </View>
       <Text color="muted">{t('today.noBaseline.body')}</Text>
-      <Button
-        label={t('today.noBaseline.action')}
-        onPress={() => navigation.navigate('BaselineSetup', { activityId: activity.id })}
-      />
+      <SetBaselineButton activityId={activity.id} />
     </FeatureCard>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CardTitleRow } from '@/components/CardTitleRow';
 import { DayTile } from '@/components/DayTile';
 import type { LocalDate } from '@/domain/localDate';
 import { isCompletedDay, type CalendarDay } from '@/domain/plan/calendar';
@@ -26,14 +27,7 @@ export function WeekCard({ plan, week, today }: WeekCardProps): ReactNode {
 
   return (
     <Card className="gap-2.5">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text role="heading" variant="label">
-          {t('today.week.title')}
-        </Text>
-        <Text variant="caption" color="muted">
-          {summary}
-        </Text>
-      </View>
+      <CardTitleRow title={t('today.week.title')} caption={summary} />
       <View className="-mx-1.5 -mb-1 flex-row gap-1">
         {week.map(day => (
           <View

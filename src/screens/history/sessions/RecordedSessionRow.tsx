@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { cx } from 'tailwind-variants';
 
-import { DateTile } from '@/components/DayTile';
+import { RowDateTile } from '@/components/DayTile';
 import { SetBarChart } from '@/components/SetBarChart';
 import { buildResultBars } from '@/components/setBars';
 import type { Unit } from '@/domain/activity';
@@ -24,10 +24,10 @@ import {
 } from '@/i18n/formatAmount';
 import { formatDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
+import { Badge } from '@/ui/Badge';
 import { SURFACE_CLASS_NAME } from '@/ui/Card';
 import { Separator } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { Text } from '@/ui/Text';
 
 import type { SessionItem } from './listItems';
 
@@ -61,21 +61,13 @@ function renderTrailing({ session, results }: SessionRecord, unit: Unit): ReactN
     return <SetBarChart size="mini" bars={buildResultBars(session.targets, results, unit)} />;
   }
   const change = formatBaselineChange(session);
-  if (change === null) return null;
-  // Unlike Badge, this keeps its size at large text sizes, which leaves the row's words unbroken.
-  return (
-    <View className="rounded-full bg-accent-tint px-2.5 py-1">
-      <Text variant="figure" color="accentText">
-        {change}
-      </Text>
-    </View>
-  );
+  return change === null ? null : <Badge label={change} isFixedSize />;
 }
 
-type SessionRowProps = { item: SessionItem; unit: Unit };
+type RecordedSessionRowProps = { item: SessionItem; unit: Unit };
 
 /** The rows of one month join into a card. */
-export function SessionRow({ item, unit }: SessionRowProps): ReactNode {
+export function RecordedSessionRow({ item, unit }: RecordedSessionRowProps): ReactNode {
   const navigation = useNavigation();
   const { record, isFirstOfMonth, isLastOfMonth } = item;
   const { session } = record;
@@ -101,14 +93,7 @@ export function SessionRow({ item, unit }: SessionRowProps): ReactNode {
         aria-label={spokenParts.filter(part => part !== null).join(', ')}
         title={formatTitle(session, formatAmount(session.total, unit))}
         subtitle={joinParts(details)}
-        leading={
-          <DateTile
-            date={session.date}
-            status={getTileStatus(session)}
-            detail={formatDate(session.date, 'weekdayShort')}
-            className="w-11.5"
-          />
-        }
+        leading={<RowDateTile date={session.date} status={getTileStatus(session)} />}
         trailing={renderTrailing(record, unit)}
         onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
       />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { DateTile } from '@/components/DayTile';
+import { RowDateTile } from '@/components/DayTile';
 import { SetBarChart } from '@/components/SetBarChart';
 import { buildTargetBars } from '@/components/setBars';
 import type { Activity } from '@/domain/activity';
@@ -18,7 +18,7 @@ import { usePlanActions } from '../planActions';
 /** Below this window width, divided by the font scale, the sets are text instead of a chart. */
 const MIN_CHART_WINDOW_WIDTH = 330;
 
-type SessionRowProps = {
+type PlannedSessionRowProps = {
   activity: Activity;
   session: PlannedSession;
   title: string;
@@ -26,7 +26,12 @@ type SessionRowProps = {
 };
 
 /** A planned session with its date and the shape of its sets. A press opens its day. */
-export function SessionRow({ activity, session, title, subtitle }: SessionRowProps): ReactNode {
+export function PlannedSessionRow({
+  activity,
+  session,
+  title,
+  subtitle,
+}: PlannedSessionRowProps): ReactNode {
   const { today } = useReadModel();
   const { openSheet } = usePlanActions();
   const { date } = session;
@@ -41,14 +46,7 @@ export function SessionRow({ activity, session, title, subtitle }: SessionRowPro
       title={title}
       subtitle={targets && !hasRoomForChart ? `${subtitle}\n${joinParts(targets)}` : subtitle}
       aria-label={[title, formatDate(date, 'long'), subtitle, ...spokenSets].join(', ')}
-      leading={
-        <DateTile
-          date={date}
-          status={getPlannedStatus(session, date === today)}
-          detail={formatDate(date, 'weekdayShort')}
-          className="w-11.5"
-        />
-      }
+      leading={<RowDateTile date={date} status={getPlannedStatus(session, date === today)} />}
       trailing={
         sets && hasRoomForChart ? (
           <SetBarChart bars={buildTargetBars(sets, activity.unit)} size="mini" />
