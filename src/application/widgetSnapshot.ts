@@ -1,8 +1,9 @@
 import type { Unit } from '@/domain/activity';
 import { countDaysBetween, listDates, shiftDate, type LocalDate } from '@/domain/localDate';
 import { isCompletedDay, type CalendarDay } from '@/domain/plan/calendar';
-import type { Plan } from '@/domain/plan/plan';
+import { hasBaseline, type Plan } from '@/domain/plan/plan';
 import { findPlanDueFirst, projectBlock, type BlockSession } from '@/domain/plan/projection';
+import { describeTotalAndEstimate } from '@/i18n/describeSession';
 import { formatAmount, joinParts } from '@/i18n/formatAmount';
 import { formatDate, formatUpcomingDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
@@ -48,22 +49,19 @@ function describeSets(
   if (session.kind === 'test') {
     return {
       summary: t('widget.testSummary', { goal: session.goal }),
-      setsLabel: t('widget.testSets', { amount: formatAmount(session.goal, unit) }),
+      setsLabel: t('common.testToBeat', { amount: formatAmount(session.goal, unit) }),
     };
   }
   return {
-    summary: joinParts([
-      formatAmount(session.total, unit),
-      t('common.minutes', { count: session.estimatedMinutes }),
-    ]),
+    summary: describeTotalAndEstimate(session, unit),
     setsLabel: joinParts(session.sets.map(set => set.target)),
   };
 }
 
 function describeDueDate(dueDate: LocalDate, date: LocalDate): { label: string; phrase: string } {
   const dayCount = countDaysBetween(date, dueDate);
-  if (dayCount === 0) return { label: t('widget.today'), phrase: t('common.due.today') };
-  if (dayCount === 1) return { label: t('widget.tomorrow'), phrase: t('common.due.tomorrow') };
+  if (dayCount === 0) return { label: t('common.today'), phrase: t('common.due.today') };
+  if (dayCount === 1) return { label: t('common.tomorrow'), phrase: t('common.due.tomorrow') };
   const label = formatUpcomingDate(dueDate, date);
   return { label, phrase: t('common.due.onDate', { date: label }) };
 }
@@ -95,8 +93,8 @@ function buildSessionContent(
     ...weekText,
     testLabel:
       test.date === date
-        ? t('widget.testToday')
-        : t('widget.testOn', { date: formatUpcomingDate(test.date, date) }),
+        ? t('common.testToday')
+        : t('common.testOn', { date: formatUpcomingDate(test.date, date) }),
     accessibilityLabel: [headline, setsText.summary, weekText.weekSummary].join(', '),
   };
 }
@@ -112,7 +110,7 @@ export function buildWidgetSnapshot(readModel: ReadModel): WidgetSnapshot {
   };
 
   const dates = listDates({ firstDate: today, lastDate: shiftDate(today, SNAPSHOT_DAY_COUNT - 1) });
-  const hasPlan = plans.some(plan => plan.activity.baseline !== null);
+  const hasPlan = plans.some(hasBaseline);
   return {
     entries: dates.map(date => ({ date, content: buildContent(date) })),
     expiredContent: hasPlan ? { kind: 'message', text: t('widget.expired'), url } : emptyContent,

@@ -8,7 +8,7 @@ export function SetBaselineButton({ activityId }: { activityId: string }): React
   const navigation = useNavigation();
   return (
     <Button
-      label={t('today.noBaseline.action')}
+      label={t('common.noBaseline.action')}
       onPress={() => navigation.navigate('BaselineSetup', { activityId })}
     />
   );

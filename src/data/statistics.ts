@@ -1,6 +1,7 @@
 import { and, between, count, eq, inArray, max, min, sql, sum, type SQL } from 'drizzle-orm';
 
 import { DAYS_PER_WEEK, type DateRange, type LocalDate } from '@/domain/localDate';
+import { RECORDED_STATUSES } from '@/domain/session/session';
 import type { BaselineValue } from '@/domain/statistics/baselineSeries';
 import { listWeekVolumes, type WeekVolume } from '@/domain/statistics/weeklyVolume';
 import type { Database } from '@/services/database';
@@ -17,7 +18,7 @@ type SessionTotals = {
 
 /** Listing the statuses, instead of excluding 'active', lets SQLite seek on sessions_statistics. */
 function filterRecordedSessions(activityId: string): SQL | undefined {
-  return and(eq(sessions.activityId, activityId), inArray(sessions.status, ['done', 'abandoned']));
+  return and(eq(sessions.activityId, activityId), inArray(sessions.status, RECORDED_STATUSES));
 }
 
 export function readSessionTotals(database: Database, activityId: string): SessionTotals {

@@ -1,5 +1,9 @@
 export type Range = { min: number; max: number };
 
+export function isInRange(value: number, { min, max }: Range): boolean {
+  return value >= min && value <= max;
+}
+
 export function clampToRange(value: number, range: Range): number {
   return Math.min(range.max, Math.max(range.min, value));
 }
@@ -12,5 +16,5 @@ export function sumValues(values: number[]): number {
 export function parseWholeNumber(text: string, range: Range): number | null {
   if (!/^\d+$/.test(text.trim())) return null;
   const value = Number(text);
-  return value >= range.min && value <= range.max ? value : null;
+  return isInRange(value, range) ? value : null;
 }

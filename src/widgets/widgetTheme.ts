@@ -15,7 +15,8 @@ export const widgetTheme = {
     highlight: dark.highlight,
   },
   fonts: fontFamilies,
-  recoverySetOpacity: 0.45,
+  /** Equals the opacity of a recovery set in `SetBarChart`. */
+  recoverySetOpacity: 0.35,
 };
 
 export type WidgetTheme = typeof widgetTheme;

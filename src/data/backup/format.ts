@@ -11,10 +11,10 @@ import {
   type Unit,
 } from '@/domain/activity';
 import { DAYS_PER_WEEK } from '@/domain/localDate';
-import type { Range } from '@/domain/numbers';
+import { isInRange } from '@/domain/numbers';
 import { FACTOR_PERCENT_RANGE } from '@/domain/plan/factor';
 import { OVERRIDE_KINDS } from '@/domain/plan/schedule';
-import { RATINGS, RESULT_RANGE, SESSION_KINDS } from '@/domain/session/session';
+import { RATINGS, RECORDED_STATUSES, RESULT_RANGE, SESSION_KINDS } from '@/domain/session/session';
 import { REST_RANGE_SEC } from '@/domain/session/state';
 
 import { createIntegerSchema, createNumberSchema } from '../numberSchemas';
@@ -32,10 +32,6 @@ const TIMESTAMP_RANGE = { min: Date.UTC(YEAR_RANGE.min, 0), max: Date.UTC(YEAR_R
 const ELAPSED_RANGE_SEC = { min: 0, max: (TIMESTAMP_RANGE.max - TIMESTAMP_RANGE.min) / 1000 };
 const BLOCK_LENGTH_RANGE = { min: 1, max: 12 };
 const MAX_SET_COUNT = 9;
-
-function isInRange(value: number, { min, max }: Range): boolean {
-  return value >= min && value <= max;
-}
 
 function hasUniqueValues(values: (string | number)[]): boolean {
   return new Set(values).size === values.length;
@@ -159,7 +155,7 @@ export const sessionSchema = v.pipe(
     id: idSchema,
     activityId: idSchema,
     kind: v.picklist(SESSION_KINDS),
-    status: v.picklist(['done', 'abandoned']),
+    status: v.picklist(RECORDED_STATUSES),
     method: v.picklist(METHODS),
     date: dateSchema,
     startedAt: timestampSchema,

@@ -1,5 +1,5 @@
 import type { Unit } from '../activity';
-import { sumValues } from '../numbers';
+import { isInRange, sumValues } from '../numbers';
 import type { SetResult } from '../session/session';
 import { sumTargets, type SetTarget } from './targets';
 
@@ -12,8 +12,7 @@ export const SEC_PER_REP_RANGE = { min: 0.5, max: 10 };
 type TimedSet = Pick<SetResult, 'actual' | 'durationSec'>;
 
 function isMeasuredSet({ actual, durationSec }: TimedSet): boolean {
-  const secPerRep = durationSec / actual;
-  return secPerRep >= SEC_PER_REP_RANGE.min && secPerRep <= SEC_PER_REP_RANGE.max;
+  return isInRange(durationSec / actual, SEC_PER_REP_RANGE);
 }
 
 /** The mean of each session's seconds per rep. */

@@ -4,7 +4,8 @@ import { sumValues } from '../numbers';
 import type { SetTarget } from '../plan/targets';
 
 export const SESSION_KINDS = ['train', 'test', 'max'] as const;
-export const SESSION_STATUSES = ['active', 'done', 'abandoned'] as const;
+export const RECORDED_STATUSES = ['done', 'abandoned'] as const;
+export const SESSION_STATUSES = ['active', ...RECORDED_STATUSES] as const;
 export const RATINGS = ['easy', 'good', 'hard'] as const;
 
 export type SessionKind = (typeof SESSION_KINDS)[number];

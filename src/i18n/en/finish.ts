@@ -14,7 +14,6 @@ export const finish = {
     dated: 'Next · {{date}}',
     unrated: 'Choose how it felt to see your next sets.',
     tooLow: 'A baseline needs at least {{amount}}.',
-    test: 'Test: beat {{amount}}',
     testHint: 'One all-out set ends this block',
     same: 'The sets stay the same. Load is now {{percent}}%.',
     more: '{{amount}}, {{count}} more than today’s plan',

@@ -7,7 +7,6 @@ export const history = {
   },
   session: {
     measured: '{{kind}}: {{amount}}',
-    endedEarly: 'Ended early',
     sets_one: '{{count}} set',
     sets_other: '{{count}} sets',
     setsDone: '{{doneCount}} of {{setCount}} sets',
@@ -44,9 +43,7 @@ export const history = {
   },
   detail: {
     title: 'Session',
-    block: 'Block {{number}}',
     sets: 'Sets',
-    set: 'Set {{number}}',
     recoverySet: 'Set {{number}} · Recovery',
     goal: 'Goal {{amount}}',
     rest: 'then {{duration}} rest',

@@ -39,7 +39,6 @@ export const runner = {
     addLabel: 'Add {{count}} seconds',
     removeLabel: 'Remove {{count}} seconds',
     skip: 'Skip rest',
-    set: 'Set {{number}}',
     goal: 'Goal {{goal}}',
     decrease: 'Decrease set {{number}}',
     increase: 'Increase set {{number}}',

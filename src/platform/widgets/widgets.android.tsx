@@ -1,4 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactElement } from 'react';
 import {
   registerWidgetTaskHandler,
@@ -6,6 +5,7 @@ import {
   type WidgetInfo,
 } from 'react-native-android-widget';
 
+import { toLocalDate } from '@/domain/localDate';
 import { t } from '@/i18n/translate';
 import type { WidgetContent, Widgets, WidgetSnapshot } from '@/services/widgets';
 import { SessionWidget } from '@/widgets/SessionWidget.android';
@@ -17,7 +17,7 @@ function selectCurrentContent(snapshot: WidgetSnapshot | null): WidgetContent {
   if (snapshot === null) {
     return { kind: 'message', text: t('widget.expired'), url: 'emberset://' };
   }
-  const today = lightFormat(new Date(), 'yyyy-MM-dd');
+  const today = toLocalDate(new Date());
   // After travel westward, today can precede the first entry.
   return snapshot.entries.find(({ date }) => date >= today)?.content ?? snapshot.expiredContent;
 }

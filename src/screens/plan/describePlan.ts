@@ -5,6 +5,7 @@ import type { DayChange } from '@/domain/plan/dayChange';
 import type { Plan } from '@/domain/plan/plan';
 import { findFirstTest, type PlannedSession } from '@/domain/plan/projection';
 import type { Session } from '@/domain/session/session';
+import { describeAllOutKind } from '@/i18n/describeSession';
 import { formatAmount, joinParts } from '@/i18n/formatAmount';
 import { formatDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
@@ -26,26 +27,27 @@ export function summarizePlannedSession(session: PlannedSession, plan: Plan): st
     case 'test':
       return joinParts([name, t('plan.day.beat', { amount: formatAmount(session.goal, unit) })]);
     case 'afterTest':
-      return joinParts([t('plan.day.block', { number: session.blockNumber }), name]);
+      return joinParts([t('common.block', { number: session.blockNumber }), name]);
   }
 }
 
 export function formatRecordedName({ kind, planIndex }: Session): string {
   if (kind === 'train') return t('plan.session', { number: planIndex + 1 });
-  return t(kind === 'test' ? 'common.test' : 'common.findMax');
+  return describeAllOutKind(kind);
 }
 
 /** "Done · 49 reps · Good" or "Ended early · 22 reps". */
 export function summarizeRecordedSession({ status, total, rating }: Session, unit: Unit): string {
   return joinParts([
-    t(status === 'done' ? 'plan.legend.done' : 'plan.legend.endedEarly'),
+    t(status === 'done' ? 'plan.legend.done' : 'common.endedEarly'),
     formatAmount(total, unit),
     ...(rating ? [t(`common.rating.${rating}`)] : []),
   ]);
 }
 
 export function formatDayChange({ type, otherDate }: DayChange): string {
-  return t(`plan.change.${type}`, { date: otherDate ? formatDate(otherDate, 'medium') : '' });
+  const date = otherDate ? formatDate(otherDate, 'medium') : '';
+  return t(type === 'break' ? 'common.onBreak' : `plan.change.${type}`, { date });
 }
 
 /** One line for an activity's day: its planned session, else its recorded one, else its change. */
@@ -54,7 +56,7 @@ export function summarizeDay(day: CalendarDay, plan: Plan): string {
   const { recordedSessions, change } = day;
   const session = recordedSessions.find(({ status }) => status === 'done') ?? recordedSessions[0];
   if (session) return summarizeRecordedSession(session, plan.activity.unit);
-  return change ? formatDayChange(change) : t('plan.day.restDay');
+  return change ? formatDayChange(change) : t('common.restDay');
 }
 
 /** Says when the test is after a change. For several activities, it names the first test. */

@@ -40,7 +40,7 @@ export function buildBreakChange(plans: Plan[], resumeDate: LocalDate | null): S
   const title =
     resumeDate === null
       ? t('plan.notice.breakEnded')
-      : t('plan.change.break', { date: formatDate(resumeDate, 'medium') });
+      : t('common.onBreak', { date: formatDate(resumeDate, 'medium') });
   return {
     title,
     plans,

@@ -43,7 +43,7 @@ function formatTitle(session: Session, amount: string): string {
 
 function listDetails(record: SessionRecord): string[] {
   const { status, kind, rating, newBaseline } = record.session;
-  if (status === 'abandoned') return [t('history.session.endedEarly'), describeSetCount(record)];
+  if (status === 'abandoned') return [t('common.endedEarly'), describeSetCount(record)];
   if (kind !== 'train') {
     return [t(`history.session.${newBaseline === null ? 'baselineKept' : 'newBaseline'}`)];
   }

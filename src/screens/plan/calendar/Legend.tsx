@@ -28,7 +28,7 @@ export function Legend({ hasDots }: { hasDots: boolean }): ReactNode {
         <LegendItem
           key={status}
           markClassName={`size-3 rounded-sm ${DAY_STYLES[status].className}`}
-          label={t(`plan.legend.${status}`)}
+          label={t(status === 'endedEarly' ? 'common.endedEarly' : `plan.legend.${status}`)}
         />
       ))}
       {hasDots && (

@@ -38,7 +38,7 @@ export function MonthCard({ plans, activityId, selectedDate }: MonthCardProps): 
       onPress={showAnchorMonth}
       className="min-h-touch justify-center active:opacity-60"
     >
-      <Badge label={t('plan.today')} isFixedSize />
+      <Badge label={t('common.today')} isFixedSize />
     </Pressable>
   );
   return (

@@ -32,7 +32,7 @@ function ActivityRow({ plan }: { plan: Plan }): ReactNode {
   }
   const lines = [
     summarizePlannedSession(session, plan),
-    ...(test ? [t('plan.overview.testOn', { date: formatUpcomingDate(test.date, today) })] : []),
+    ...(test ? [t('common.testOn', { date: formatUpcomingDate(test.date, today) })] : []),
   ];
   return (
     <PlannedSessionRow

@@ -25,7 +25,7 @@ export function BlockProgress({ plan }: { plan: Plan }): ReactNode {
           {t('plan.block.progress', counts)}
         </Text>
         <Text variant="overline" color="accentText">
-          {dayCount === 0 ? t('plan.block.testToday') : t('plan.block.testIn', { count: dayCount })}
+          {dayCount === 0 ? t('common.testToday') : t('plan.block.testIn', { count: dayCount })}
         </Text>
       </View>
       <ProgressSegments

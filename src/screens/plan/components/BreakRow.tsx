@@ -16,7 +16,7 @@ function describeBreaks(plans: Plan[], today: LocalDate): { title: string; subti
   const [firstEndDate] = endDates;
   if (firstEndDate && endDates.every(date => date === firstEndDate)) {
     return {
-      title: t('plan.change.break', { date: formatDate(firstEndDate, 'medium') }),
+      title: t('common.onBreak', { date: formatDate(firstEndDate, 'medium') }),
       subtitle: t('plan.break.activeHint'),
     };
   }

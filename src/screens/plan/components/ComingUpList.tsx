@@ -6,6 +6,7 @@ import { countDaysBetween, getMonthStart, type LocalDate } from '@/domain/localD
 import type { Plan } from '@/domain/plan/plan';
 import { getNextBlockStart, projectBlock, type BlockSession } from '@/domain/plan/projection';
 import { useReadModel } from '@/hooks/useReadModel';
+import { describeTotalAndEstimate } from '@/i18n/describeSession';
 import { formatAmount, joinParts } from '@/i18n/formatAmount';
 import { formatDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
@@ -19,7 +20,8 @@ import { PlannedSessionRow } from './PlannedSessionRow';
 /** Adds what the row's date tile leaves open: today, tomorrow or another month. */
 function formatTitle(name: string, date: LocalDate, today: LocalDate): string {
   const dayCount = countDaysBetween(today, date);
-  if (dayCount <= 1) return joinParts([name, t(dayCount === 0 ? 'plan.today' : 'plan.tomorrow')]);
+  if (dayCount <= 1)
+    return joinParts([name, t(dayCount === 0 ? 'common.today' : 'common.tomorrow')]);
   const isThisMonth = getMonthStart(date) === getMonthStart(today);
   return isThisMonth ? name : joinParts([name, formatDate(date, 'dayAndMonth')]);
 }
@@ -28,10 +30,7 @@ function formatSubtitle(session: BlockSession, unit: Unit): string {
   if (session.kind === 'test') {
     return t('plan.comingUp.test', { amount: formatAmount(session.goal, unit) });
   }
-  return joinParts([
-    formatAmount(session.total, unit),
-    t('common.minutes', { count: session.estimatedMinutes }),
-  ]);
+  return describeTotalAndEstimate(session, unit);
 }
 
 export function ComingUpList({ plan }: { plan: Plan }): ReactNode {

@@ -12,7 +12,7 @@ export function NoPlanState({ plan }: { plan: Plan | undefined }): ReactNode {
     <EmptyState
       icon={CalendarDays}
       title={t('plan.noBaseline.title')}
-      body={t('today.noBaseline.body')}
+      body={t('common.noBaseline.body')}
       action={<SetBaselineButton activityId={plan.activity.id} />}
     />
   );

@@ -52,7 +52,7 @@ export function BreakForm({ plans }: { plans: Plan[] }): ReactNode {
       />
       {pausedPlans.length > 0 && (
         <Button
-          label={t('today.endBreak')}
+          label={t('common.endBreak')}
           variant="ghost"
           size="compact"
           onPress={() => applyChange(buildBreakChange(pausedPlans, null))}

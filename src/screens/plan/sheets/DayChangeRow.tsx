@@ -18,7 +18,7 @@ export function DayChangeRow({ plan, date, change }: DayChangeRowProps): ReactNo
   const { applyChange } = usePlanActions();
   const action =
     change.type === 'break'
-      ? { label: t('today.endBreak'), onPress: () => applyChange(buildBreakChange([plan], null)) }
+      ? { label: t('common.endBreak'), onPress: () => applyChange(buildBreakChange([plan], null)) }
       : { label: t('plan.day.undo'), onPress: () => applyChange(buildUndoChange([plan], date)) };
   return (
     <Banner icon={CHANGE_ICONS[change.type]} title={formatDayChange(change)} actions={[action]} />

@@ -5,6 +5,7 @@ import type { ActivityDay } from '@/domain/plan/calendar';
 import { getScheduleInput } from '@/domain/plan/projection';
 import { isAvailableDate } from '@/domain/plan/schedule';
 import { useReadModel } from '@/hooks/useReadModel';
+import { describeSessionPosition } from '@/i18n/describeSession';
 import { joinParts } from '@/i18n/formatAmount';
 import { formatDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
@@ -24,10 +25,8 @@ function formatOverline({ plan, day: { plannedSession } }: ActivityDay): string 
   const { blockLength } = plan.settings;
   const { index, blockNumber, kind } = plannedSession;
   const position =
-    index === blockLength
-      ? t('common.test')
-      : t('common.sessionPosition', { number: index + 1, blockLength });
-  const block = kind === 'train' ? [] : [t('plan.day.block', { number: blockNumber })];
+    index === blockLength ? t('common.test') : describeSessionPosition(index, blockLength);
+  const block = kind === 'train' ? [] : [t('common.block', { number: blockNumber })];
   return joinParts([name, ...block, position]);
 }
 
@@ -37,7 +36,7 @@ function FreeDay({ plan, day }: ActivityDay): ReactNode {
   if (isAvailableDate(getScheduleInput(plan, today), day.date)) {
     return (
       <>
-        <DayMessage title={t('plan.day.restDay')} body={t('plan.day.restDayBody')} />
+        <DayMessage title={t('common.restDay')} body={t('plan.day.restDayBody')} />
         <Button
           label={t('plan.day.train')}
           icon={CalendarPlus}

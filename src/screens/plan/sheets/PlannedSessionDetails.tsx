@@ -12,6 +12,7 @@ import {
 import { useReadModel } from '@/hooks/useReadModel';
 import { useSelectActivity } from '@/hooks/useSelection';
 import { useStartSession } from '@/hooks/useStartSession';
+import { getStartLabel } from '@/i18n/describeSession';
 import { formatDuePhrase } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
@@ -38,7 +39,6 @@ export function PlannedSessionDetails({ plan, session }: PlannedSessionDetailsPr
   const startSession = useStartSession();
   const selectActivity = useSelectActivity();
   const { id, unit } = plan.activity;
-  const dueLabel = t(session.kind === 'test' ? 'today.startTest' : 'today.start');
 
   function handleStart(): void {
     selectActivity(id);
@@ -59,7 +59,7 @@ export function PlannedSessionDetails({ plan, session }: PlannedSessionDetailsPr
       )}
       {getNextSession(plan, today)?.date === session.date && (
         <Button
-          label={session.date === today ? dueLabel : t('today.startEarly')}
+          label={getStartLabel(session, session.date === today)}
           icon={Play}
           onPress={handleStart}
         />

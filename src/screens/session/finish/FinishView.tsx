@@ -19,6 +19,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useReadModel } from '@/hooks/useReadModel';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useWrite } from '@/hooks/useWrite';
+import { describeSessionPosition } from '@/i18n/describeSession';
 import { joinParts } from '@/i18n/formatAmount';
 import { formatDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
@@ -90,10 +91,7 @@ export function FinishView({ onRequestNumber }: NumberRequestProps): ReactNode {
   const retryDone = retryWrite && (isClosed ? retryWrite : handleDone);
 
   const position = {
-    train: t('common.sessionPosition', {
-      number: session.planIndex + 1,
-      blockLength: plan.settings.blockLength,
-    }),
+    train: describeSessionPosition(session.planIndex, plan.settings.blockLength),
     test: t('today.testOverline', { number: session.blockNumber }),
     max: t('common.findMax'),
   }[kind];

@@ -74,7 +74,7 @@ export function UpNextCard({ nextPlan }: { nextPlan: Plan | null }): ReactNode {
     return (
       <CardContent
         overline={overline}
-        headline={t('finish.next.test', { amount: formatAmount(next.goal, unit) })}
+        headline={t('common.testToBeat', { amount: formatAmount(next.goal, unit) })}
         detail={t('finish.next.testHint')}
       />
     );

@@ -35,7 +35,7 @@ export function RestCard({ onRequestNumber }: NumberRequestProps): ReactNode {
       <View className="flex-row items-center">
         <View className="flex-1">
           <ListRow
-            title={t('runner.rest.set', { number })}
+            title={t('common.set', { number })}
             subtitle={t('runner.rest.goal', { goal: formatAmount(target, unit) })}
           />
         </View>

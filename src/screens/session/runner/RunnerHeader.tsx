@@ -10,6 +10,7 @@ import type { SessionState } from '@/domain/session/state';
 import { usePreference } from '@/hooks/useReadModel';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useWrite } from '@/hooks/useWrite';
+import { describeAllOutKind } from '@/i18n/describeSession';
 import { joinParts } from '@/i18n/formatAmount';
 import { t } from '@/i18n/translate';
 import { IconButton } from '@/ui/IconButton';
@@ -20,7 +21,7 @@ import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useSession } from '../sessionContext';
 
 function describePosition({ kind, method, phase, results, targets }: SessionState): string {
-  if (kind !== 'train') return t(kind === 'test' ? 'common.test' : 'common.findMax');
+  if (kind !== 'train') return describeAllOutKind(kind);
   if (phase.name === 'resting') return t('runner.rest.title');
   const index = results.length;
   if (index === targets.length - 1) return t('runner.lastSet');

@@ -5,7 +5,11 @@ import { ResultSummary } from '@/components/ResultSummary';
 import type { Plan } from '@/domain/plan/plan';
 import type { Session } from '@/domain/session/session';
 import { getRecordedDurationSec, type SessionRecord } from '@/domain/statistics/sessionRecord';
-import { describeSessionEnd, describeSessionKind } from '@/i18n/describeSession';
+import {
+  describeSessionEnd,
+  describeSessionKind,
+  describeSessionPosition,
+} from '@/i18n/describeSession';
 import { formatAmount, joinParts } from '@/i18n/formatAmount';
 import { t } from '@/i18n/translate';
 import { FeatureCard } from '@/ui/Card';
@@ -22,11 +26,8 @@ type RecordCardProps = { record: SessionRecord; plan: Plan };
 export function RecordCard({ record: { session, results }, plan }: RecordCardProps): ReactNode {
   const isTraining = session.kind === 'train';
   const kindName = describeSessionKind(session);
-  const block = t('history.detail.block', { number: session.blockNumber });
-  const position = t('common.sessionPosition', {
-    number: session.planIndex + 1,
-    blockLength: plan.settings.blockLength,
-  });
+  const block = t('common.block', { number: session.blockNumber });
+  const position = describeSessionPosition(session.planIndex, plan.settings.blockLength);
 
   return (
     <FeatureCard className="gap-3">

@@ -43,7 +43,7 @@ export function SetList({ record: { session, results }, unit }: SetListProps): R
           return (
             <ListRow
               key={order}
-              title={t(`history.detail.${isRecovery ? 'recoverySet' : 'set'}`, {
+              title={t(isRecovery ? 'history.detail.recoverySet' : 'common.set', {
                 number: order + 1,
               })}
               subtitle={restSec > 0 ? joinParts([goal, rest]) : goal}

@@ -35,7 +35,7 @@ export function DayStatusCard({ plan, nextSession, today }: DayStatusCardProps):
       <ListGroup>
         <ListRow
           leading={<IconTile icon={isDone ? Check : Coffee} />}
-          title={t(isDone ? 'today.done' : 'today.restDay')}
+          title={t(isDone ? 'today.done' : 'common.restDay')}
           subtitle={subtitle}
         />
       </ListGroup>
@@ -46,11 +46,11 @@ export function DayStatusCard({ plan, nextSession, today }: DayStatusCardProps):
       <ListGroup>
         <ListRow
           leading={<IconTile icon={Pause} />}
-          title={t('today.onBreak', { date: formatDate(breakEndDate, 'medium') })}
+          title={t('common.onBreak', { date: formatDate(breakEndDate, 'medium') })}
           subtitle={subtitle}
         />
         <Button
-          label={t('today.endBreak')}
+          label={t('common.endBreak')}
           variant="ghost"
           size="compact"
           onPress={() =>

@@ -7,6 +7,7 @@ import type { Plan } from '@/domain/plan/plan';
 import type { BlockSession } from '@/domain/plan/projection';
 import { useStartSession } from '@/hooks/useStartSession';
 import { useWrite } from '@/hooks/useWrite';
+import { describeSessionPosition, getStartLabel } from '@/i18n/describeSession';
 import { joinParts } from '@/i18n/formatAmount';
 import { t } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
@@ -20,7 +21,6 @@ export function NextSessionCard({ plan, session, isDue }: NextSessionCardProps):
   const { activity, settings } = plan;
   const startSession = useStartSession();
   const { runWrite, retryWrite } = useWrite();
-  const dueLabel = t(session.kind === 'test' ? 'today.startTest' : 'today.start');
 
   return (
     <FeatureCard className="gap-3">
@@ -34,10 +34,7 @@ export function NextSessionCard({ plan, session, isDue }: NextSessionCardProps):
           activity={activity}
           overline={joinParts([
             t(`common.method.${activity.method}`),
-            t('common.sessionPosition', {
-              number: session.index + 1,
-              blockLength: settings.blockLength,
-            }),
+            describeSessionPosition(session.index, settings.blockLength),
           ])}
           badgeLabel={t('common.load', { percent: session.factorPercent })}
         />
@@ -49,7 +46,7 @@ export function NextSessionCard({ plan, session, isDue }: NextSessionCardProps):
       />
       <WriteErrorBanner onRetry={retryWrite} />
       <Button
-        label={isDue ? dueLabel : t('today.startEarly')}
+        label={getStartLabel(session, isDue)}
         icon={Play}
         variant={isDue ? 'primary' : 'secondary'}
         onPress={() => runWrite(() => startSession(activity.id, 'planned'))}

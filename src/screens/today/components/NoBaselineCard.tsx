@@ -17,7 +17,7 @@ export function NoBaselineCard({ activity }: { activity: Activity }): ReactNode 
       <View className="opacity-30">
         <MethodChart method={activity.method} size="small" />
       </View>
-      <Text color="muted">{t('today.noBaseline.body')}</Text>
+      <Text color="muted">{t('common.noBaseline.body')}</Text>
       <SetBaselineButton activityId={activity.id} />
     </FeatureCard>
   );
