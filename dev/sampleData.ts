@@ -2,7 +2,11 @@ import { createActivity, setManualBaseline } from '@/application/activities';
 import { savePlans } from '@/application/plans';
 import { getPlan } from '@/application/readModel';
 import { publishChange, type Runtime } from '@/application/runtime';
-import { abandonSession, completeSession, startSession } from '@/application/sessionLifecycle';
+import {
+  commitAbandonedSession,
+  commitCompletedSession,
+  startSession,
+} from '@/application/sessionLifecycle';
 import { startRuntime } from '@/application/startRuntime';
 import { findActiveSession } from '@/data/activeSession';
 import type { ActivityDraft } from '@/domain/activity';
@@ -98,7 +102,7 @@ function performSession(
     results,
     phase: { name: 'finished', startedAt: endedAt, rating: null },
   } as const;
-  if (isAbandoned) return abandonSession(runtime, finished, endedAt);
+  if (isAbandoned) return commitAbandonedSession(runtime, finished, endedAt);
 
   const outcome: Outcome =
     session.kind === 'test'
@@ -108,7 +112,11 @@ function performSession(
           baseline: sumValues(results.map(set => set.actual)),
         }
       : { type: 'rated', rating: RATING_CYCLE[sessionNumber % RATING_CYCLE.length] ?? 'good' };
-  completeSession(runtime, finished, { sessionDate: session.date, outcome, dayOffDate: null });
+  commitCompletedSession(runtime, finished, {
+    sessionDate: session.date,
+    outcome,
+    dayOffDate: null,
+  });
 }
 
 /** Adds activities and their history up to yesterday, by running the app's own operations on a clock set back. */

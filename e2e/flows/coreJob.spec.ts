@@ -2,9 +2,9 @@ import { expect } from '@playwright/test';
 
 import {
   chooseOption,
+  completeSets,
   getControl,
   openApp,
-  passSets,
   pressButton,
   pressPrimaryButton,
   PUSH_UPS,
@@ -25,7 +25,7 @@ test('from first launch, an Easy rating raises the first set to 13, by role and 
 
   await pressButton(page, 'Start');
   await tapReps(page, 12);
-  await passSets(page, 4);
+  await completeSets(page, 4);
   await pressPrimaryButton(page, /^Set done/);
   await chooseOption(page, /^Easy/);
   await pressPrimaryButton(page, 'Done');

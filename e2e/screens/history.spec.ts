@@ -5,11 +5,11 @@ import { expect } from '@playwright/test';
 import { checkScreen } from '../support/checkScreen';
 import {
   chooseOption,
+  completeSets,
   getControl,
   LARGEST_ACTIVITY,
   openApp,
   openTab,
-  passSets,
   pressButton,
   pressPrimaryButton,
   PUSH_UPS,
@@ -128,7 +128,7 @@ test('ten years of training', async ({ page }) => {
 test('Finish with photo access refused', async ({ page }) => {
   await openApp(page, { activities: [PUSH_UPS] });
   await pressButton(page, 'Start');
-  await passSets(page, 4);
+  await completeSets(page, 4);
   await tapReps(page, 8);
   await pressPrimaryButton(page, /^Set done/);
   await chooseOption(page, /^Easy/);

@@ -1,10 +1,10 @@
 import { checkScreen } from '../support/checkScreen';
 import {
   chooseOption,
+  completeSets,
   getControl,
   LARGEST_ACTIVITY,
   openApp,
-  passSets,
   pressButton,
   pressPrimaryButton,
   PUSH_UPS,
@@ -22,14 +22,14 @@ test('a session in reps', async ({ page }) => {
   await pressButton(page, 'Start');
   await checkScreen(page, 'runner-hands-free-guide');
   await pressButton(page, 'I’ll tap instead');
-  await passSets(page, 1);
+  await completeSets(page, 1);
   await tapReps(page, 8);
   await checkScreen(page, 'runner-reps');
   await tapReps(page, 4);
   await pressPrimaryButton(page, 'Set done');
   await checkScreen(page, 'runner-rest');
   await pressPrimaryButton(page, 'Skip rest');
-  await passSets(page, 2);
+  await completeSets(page, 2);
   await tapReps(page, 7);
   await checkScreen(page, 'runner-fire-low');
   await tapReps(page, 2);

@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 
 /** A Wednesday, which is a training day of a new plan. */
 const DEFAULT_TIME = '2027-01-13T09:00';
@@ -91,7 +91,7 @@ export async function tapReps(page, repCount) {
 }
 
 /** Finishes sets in reps at their targets and skips the rest after each. */
-export async function passSets(page, setCount) {
+export async function completeSets(page, setCount) {
   for (let index = 0; index < setCount; index += 1) {
     await pressPrimaryButton(page, /^Set done/);
     await pressPrimaryButton(page, 'Skip rest');

@@ -101,9 +101,9 @@ function readState({ phone, runtime }) {
 }
 
 async function restoreOnNewPhone(text) {
-  const device = await startPhone({ time: Date.now() });
-  await restoreText(device.runtime, text);
-  return device;
+  const fixture = await startPhone({ time: Date.now() });
+  await restoreText(fixture.runtime, text);
+  return fixture;
 }
 
 function reverseDeeply(value) {
@@ -191,26 +191,26 @@ test('an export leaves out the active session', async () => {
 });
 
 test('a restore leaves nothing of the data that it replaces', async () => {
-  const device = await setUpActivity();
-  const activityId = addActivity(device.runtime, PLANK);
-  performSession(device.runtime, activityId);
+  const fixture = await setUpActivity();
+  const activityId = addActivity(fixture.runtime, PLANK);
+  performSession(fixture.runtime, activityId);
   const expected = await restoreOnNewPhone(VERSION_1_EXPORT);
 
-  await restoreText(device.runtime, VERSION_1_EXPORT);
+  await restoreText(fixture.runtime, VERSION_1_EXPORT);
 
-  expect(dumpTables(device.phone)).toEqual(dumpTables(expected.phone));
-  expect(device.phone.storedValues).toEqual(expected.phone.storedValues);
+  expect(dumpTables(fixture.phone)).toEqual(dumpTables(expected.phone));
+  expect(fixture.phone.storedValues).toEqual(expected.phone.storedValues);
 });
 
 test('a restore that fails at its last table changes nothing', async () => {
-  const device = await setUpActivity();
-  const expected = readState(device);
-  device.phone.shouldFailQuery = query => query.startsWith('insert into "set_results"');
+  const fixture = await setUpActivity();
+  const expected = readState(fixture);
+  fixture.phone.shouldFailQuery = query => query.startsWith('insert into "set_results"');
 
-  await expect(restoreText(device.runtime, VERSION_1_EXPORT)).rejects.toThrow();
+  await expect(restoreText(fixture.runtime, VERSION_1_EXPORT)).rejects.toThrow();
 
-  publishChange(device.runtime);
-  expect(readState(device)).toEqual(expected);
+  publishChange(fixture.runtime);
+  expect(readState(fixture)).toEqual(expected);
 });
 
 test('restoring an export with reminders asks for the notification permission', async () => {

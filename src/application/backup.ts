@@ -3,7 +3,7 @@ import { deleteRecords } from '@/data/backup/deleteRecords';
 import { MAX_BACKUP_BYTES, serializeBackup, type Backup } from '@/data/backup/format';
 import { insertRecords } from '@/data/backup/insertRecords';
 import { parseBackup } from '@/data/backup/parseBackup';
-import { readRecords } from '@/data/backup/readRecords';
+import { readBackupRecords } from '@/data/backup/readBackupRecords';
 import { removeSecPerRep } from '@/data/pace';
 import { toLocalDate } from '@/domain/localDate';
 import type { PickedFile } from '@/services/sharing';
@@ -19,7 +19,7 @@ export function writeBackupFile(runtime: Runtime): Promise<string> {
   const { preferences } = runtime.readModelStore.getState();
   return runtime.files.writeTemporaryFile(
     `emberset-${toLocalDate(exportedAt)}.json`,
-    serializeBackup({ exportedAt, preferences, ...readRecords(runtime.database) }),
+    serializeBackup({ exportedAt, preferences, ...readBackupRecords(runtime.database) }),
   );
 }
 

@@ -9,9 +9,9 @@ import { failWrites } from '../../test/support/phone';
 import { deleteAllData } from './deleteAllData';
 
 async function startPhoneWithData() {
-  const device = await startPhone();
-  await restoreText(device.runtime, VERSION_1_EXPORT);
-  return device;
+  const fixture = await startPhone();
+  await restoreText(fixture.runtime, VERSION_1_EXPORT);
+  return fixture;
 }
 
 test('empties every table', async () => {
@@ -41,12 +41,12 @@ test('cancels the reminders and the rest alert', async () => {
 });
 
 test('deletes a temporary export', async () => {
-  const device = await startPhoneWithData();
-  await exportText(device);
+  const fixture = await startPhoneWithData();
+  await exportText(fixture);
 
-  deleteAllData(device.runtime);
+  deleteAllData(fixture.runtime);
 
-  expect(device.phone.temporaryFiles.size).toBe(0);
+  expect(fixture.phone.temporaryFiles.size).toBe(0);
 });
 
 test('leaves no deleted text in the database file', async () => {

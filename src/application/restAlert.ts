@@ -17,7 +17,7 @@ export function buildRestLabel(activityName: string, state: SessionState): RestL
   };
 }
 
-/** Shows the system prompt only if the user has never answered it. */
+/** Shows the system prompt only while the permission is undetermined. */
 export async function ensureNotificationPermission({
   restAlerts,
 }: Runtime): Promise<NotificationPermission> {

@@ -56,7 +56,7 @@ export function startSession(runtime: Runtime, activityId: string, request: Sess
 }
 
 /** Keeps the completed sets and leaves the plan unchanged. A session without a set is deleted. */
-export function abandonSession(
+export function commitAbandonedSession(
   runtime: Runtime,
   { session, ...progress }: ActiveSession,
   endedAt: number,
@@ -76,12 +76,12 @@ export function abandonSession(
 export function abandonExpiredSession(runtime: Runtime): void {
   const active = findActiveSession(runtime.database);
   if (active && isSessionExpired(active.session.startedAt, active.phase, runtime.clock.now())) {
-    abandonSession(runtime, active, active.phase.startedAt);
+    commitAbandonedSession(runtime, active, active.phase.startedAt);
   }
 }
 
 /** Records a finished session and advances its plan. A repeated call does not advance it again. */
-export function completeSession(
+export function commitCompletedSession(
   runtime: Runtime,
   { session, ...progress }: ActiveSession,
   completion: Completion,

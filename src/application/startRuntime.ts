@@ -7,7 +7,7 @@ import { loadReadModel } from './readModel';
 import { logDeviceError, type Runtime } from './runtime';
 import { abandonExpiredSession } from './sessionLifecycle';
 
-/** Opens the database and clears what a terminated process left behind. */
+/** Opens the database, cancels a stale rest alert and abandons an expired session. */
 export async function startRuntime(services: AppServices): Promise<Runtime> {
   const database = services.openDatabase();
   await prepareDatabase(database);

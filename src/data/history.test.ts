@@ -75,11 +75,11 @@ test('a page takes two index searches and no sort', async () => {
   insertDailySessions(runtime.database, activityId, 100);
   const cursor = { date: '2027-01-01', startedAt: 0, id: '' };
 
-  const plans = explainQueries(phone, () =>
+  const queryPlans = explainQueries(phone, () =>
     readHistoryPage(runtime.database, { activityId, sessionCount: 40, cursor }),
   );
 
-  expect(plans).toEqual([
+  expect(queryPlans).toEqual([
     'SEARCH sessions USING INDEX sessions_by_date (activity_id=? AND (date,started_at,id)<(?,?,?))',
     expect.stringMatching(/^SEARCH set_results USING INDEX \w+ \(session_id=\?\)$/),
   ]);

@@ -68,12 +68,12 @@ test('the totals of an activity without sessions are 0', async () => {
 test('the totals and the weeks read only the covering index', async () => {
   const { phone, runtime, activityId } = await setUpActivity();
 
-  const plans = explainQueries(phone, () => {
+  const queryPlans = explainQueries(phone, () => {
     readSessionTotals(runtime.database, activityId);
     readWeekVolumes(runtime.database, activityId, getWeekPageRange(TODAY, 1, 0));
   });
 
-  expect(plans).toEqual([
+  expect(queryPlans).toEqual([
     expect.stringContaining('COVERING INDEX sessions_statistics (activity_id=? AND status=?)'),
     expect.stringContaining(
       'COVERING INDEX sessions_statistics (activity_id=? AND status=? AND date>? AND date<?)',

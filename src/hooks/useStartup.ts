@@ -12,17 +12,17 @@ type Startup =
 export function useStartup(services: AppServices): Startup {
   const [result, setResult] = useState<Runtime | 'pending' | 'failed'>('pending');
 
-  const start = useCallback(() => {
+  const runStartup = useCallback(() => {
     startRuntime(services).then(setResult, (error: unknown) => {
       console.warn('Startup failed:', error);
       setResult('failed');
     });
   }, [services]);
 
-  useEffect(start, [start]);
+  useEffect(runStartup, [runStartup]);
 
   if (result === 'pending') return { status: result };
   return result === 'failed'
-    ? { status: result, retry: start }
+    ? { status: result, retry: runStartup }
     : { status: 'ready', runtime: result };
 }

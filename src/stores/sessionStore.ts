@@ -4,7 +4,7 @@ import { getPlan } from '@/application/readModel';
 import { buildRestLabel } from '@/application/restAlert';
 import { logDeviceError, type Runtime } from '@/application/runtime';
 import { playCue } from '@/application/sessionFeedback';
-import { abandonSession, completeSession } from '@/application/sessionLifecycle';
+import { commitAbandonedSession, commitCompletedSession } from '@/application/sessionLifecycle';
 import { findActiveSession, saveProgress, type ActiveSession } from '@/data/activeSession';
 import type { Completion } from '@/domain/plan/completion';
 import type { Plan } from '@/domain/plan/plan';
@@ -23,11 +23,11 @@ export type SessionStoreState = {
   hasSaveFailed: boolean;
   isAlertDenied: boolean;
   dispatch: (action: SessionAction) => void;
-  save: () => void;
+  persistProgress: () => void;
   /** Schedules the alert of the current rest, if the session is resting. */
   scheduleAlert: () => void;
-  abandon: (endedAt: number) => void;
-  complete: (completion: Completion) => void;
+  abandonSession: (endedAt: number) => void;
+  completeSession: (completion: Completion) => void;
 };
 
 export type SessionStore = StoreApi<SessionStoreState>;
@@ -56,7 +56,7 @@ export function createSessionStore(runtime: Runtime): SessionStore {
       return { session, results: state.results, phase: state.phase };
     }
 
-    function save(): void {
+    function persistProgress(): void {
       if (get().isClosed) return;
       try {
         database.transaction(transaction =>
@@ -95,8 +95,8 @@ export function createSessionStore(runtime: Runtime): SessionStore {
       if (next.phase === previous.phase && next.results === previous.results) return;
       if (next.phase !== previous.phase) syncAlert(previous, next);
       // The write of a rep waits until React has rendered the new count.
-      if (action.type === 'countRep') setTimeout(save, 0);
-      else save();
+      if (action.type === 'countRep') setTimeout(persistProgress, 0);
+      else persistProgress();
     }
 
     return {
@@ -107,15 +107,15 @@ export function createSessionStore(runtime: Runtime): SessionStore {
       hasSaveFailed: false,
       isAlertDenied: false,
       dispatch,
-      save,
+      persistProgress,
       scheduleAlert,
-      abandon: endedAt => {
-        abandonSession(runtime, getActiveSession(), endedAt);
+      abandonSession: endedAt => {
+        commitAbandonedSession(runtime, getActiveSession(), endedAt);
         set({ isClosed: true });
         restAlerts.cancelRest().catch(logDeviceError);
       },
-      complete: completion => {
-        completeSession(runtime, getActiveSession(), completion);
+      completeSession: completion => {
+        commitCompletedSession(runtime, getActiveSession(), completion);
         set({ isClosed: true });
       },
     };

@@ -4,9 +4,9 @@ import { AccessibilityInfo } from 'react-native';
 import { advanceTime, chooseOption, launchApp, pressButton, typeText } from '../support/app';
 import { createPhone, selectRows } from '../support/phone';
 import {
+  completeSets,
   finishSet,
   getPlannedSets,
-  passSets,
   pressPrimaryButton,
   rateAndClose,
   runToFinish,
@@ -53,7 +53,7 @@ test('check 3: 8 reps on a last set of 5 show the fire at full intensity and rec
   const { phone } = await setUpActivity();
   await launchApp(phone);
   await startFirstSet();
-  await passSets(4);
+  await completeSets(4);
 
   await tapReps(8);
 
@@ -98,7 +98,7 @@ test('check 11: with reduced motion, passing the goal shows a static glow and is
   const { phone } = await setUpActivity();
   await launchApp(phone);
   await startFirstSet();
-  await passSets(4);
+  await completeSets(4);
 
   await tapReps(8);
 

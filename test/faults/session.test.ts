@@ -102,7 +102,7 @@ test('a kill and relaunch after every event loses nothing', async () => {
   }
   createSessionStore(await startRuntime(phone.services))
     .getState()
-    .complete(COMPLETION);
+    .completeSession(COMPLETION);
 
   expect(readData(phone)).toEqual(EXPECTED_DATA);
 });
@@ -113,7 +113,7 @@ test('whichever single write fails, the session ends with the same data', async 
     const hasFailed = failWrite(phone, failedIndex);
 
     dispatchActions(store, ACTIONS);
-    writeWithRetry(() => store.getState().complete(COMPLETION));
+    writeWithRetry(() => store.getState().completeSession(COMPLETION));
 
     expect(readData(phone)).toEqual(EXPECTED_DATA);
     wasReached = hasFailed();
@@ -128,7 +128,7 @@ test('a kill after any failed write of Done leaves the whole session unrated and
     const hasFailed = failWrite(phone, failedIndex);
 
     try {
-      store.getState().complete(COMPLETION);
+      store.getState().completeSession(COMPLETION);
     } catch {
       await startRuntime(phone.services);
     }
@@ -145,7 +145,7 @@ test('a failed write of the pace does not apply the rating twice', async () => {
     throw new Error('Simulated disk failure');
   });
 
-  writeWithRetry(() => store.getState().complete(COMPLETION));
+  writeWithRetry(() => store.getState().completeSession(COMPLETION));
 
   expect(readData(phone)).toEqual(EXPECTED_DATA);
 });
@@ -155,7 +155,7 @@ test('a rep that is still waiting for its write cannot reopen a session that was
   dispatchActions(store, ACTIONS.slice(0, 8));
 
   store.getState().dispatch({ type: 'countRep' });
-  store.getState().abandon(Date.now());
+  store.getState().abandonSession(Date.now());
   jest.advanceTimersByTime(0);
 
   expect(findActiveSession(runtime.database)).toBeNull();

@@ -74,19 +74,23 @@ async function runSession({ phone, runtime: initialRuntime, activityId, model, t
   }
 
   if (setCount < targets.length) {
-    store.getState().abandon(Date.now());
+    store.getState().abandonSession(Date.now());
     recordModelQuit(model, today, actuals);
     return runtime;
   }
   const rating = ['easy', 'good', 'hard'][getRandom(3)];
   dispatchAfter(store, 600, { type: 'rate', rating });
-  const { session, state, complete } = store.getState();
-  complete({ sessionDate: session.date, outcome: getProposedOutcome(state), dayOffDate: null });
+  const { session, state, completeSession } = store.getState();
+  completeSession({
+    sessionDate: session.date,
+    outcome: getProposedOutcome(state),
+    dayOffDate: null,
+  });
   recordModelCompletion(model, today, actuals, rating);
   return runtime;
 }
 
-function readHistory(phone, activityId) {
+function selectStoredHistory(phone, activityId) {
   const sessions = selectRows(
     phone,
     `select date, status, (select json_group_array(actual) from set_results where session_id = id) as actuals
@@ -139,7 +143,7 @@ test('a year of training agrees with the independent model', async () => {
 
   for (const { activityId, model } of trackedActivities) {
     expect(model.block).toBeGreaterThan(8);
-    expect(readHistory(phone, activityId)).toEqual({
+    expect(selectStoredHistory(phone, activityId)).toEqual({
       sessions: model.sessions,
       baselines: model.baselines,
     });

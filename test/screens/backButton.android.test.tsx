@@ -2,14 +2,21 @@ import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { advanceTime, launchApp, pressButton } from '../support/app';
-import { getPad, LOCK_MS, passSets, runToFinish, startFirstSet, tapReps } from '../support/runner';
+import {
+  completeSets,
+  getPad,
+  LOCK_MS,
+  runToFinish,
+  startFirstSet,
+  tapReps,
+} from '../support/runner';
 import { setUpActivity } from '../support/training';
 
 test('Android back in set 2 asks first and loses nothing', async () => {
   const { phone } = await setUpActivity();
   await launchApp(phone);
   await startFirstSet();
-  await passSets(1);
+  await completeSets(1);
   await tapReps(4);
 
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));

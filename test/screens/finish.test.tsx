@@ -104,9 +104,9 @@ describe('a train session', () => {
 
   test('a failed Done keeps the rating for the retry', async () => {
     const phone = await openFinish();
-    const restoreWrites = failWrites(phone);
+    const allowWrites = failWrites(phone);
     await rateAndClose('Easy');
-    restoreWrites();
+    allowWrites();
 
     await pressButton('Try again');
 
@@ -115,12 +115,12 @@ describe('a train session', () => {
 
   test('a failed write of the rating is shown', async () => {
     const phone = await openFinish();
-    const restoreWrites = failWrites(phone);
+    const allowWrites = failWrites(phone);
 
     await chooseOption(/^Easy/);
 
     expect(screen.getByText('That could not be saved')).toBeOnTheScreen();
-    restoreWrites();
+    allowWrites();
   });
 
   test('no reminder fires on the day of a session that awaits Done', async () => {

@@ -65,7 +65,7 @@ test('a nose on the pad during the countdown counts nothing', async () => {
   expect(getPad()).toHaveAccessibleName('Count a rep, 0 of 12');
 });
 
-test('a sensor that stays silent for 10 s brings a hint to tap', async () => {
+test('a sensor without a near reading for 10 s brings a hint to tap', async () => {
   await openFirstSet();
 
   await advanceTime(10_000);
@@ -104,7 +104,7 @@ test('without a sensor, the editor has no push-up switch', async () => {
   expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
 });
 
-test('in a test, each press past the goal feeds the fire', async () => {
+test('in a test, sensor reps beyond the goal show as "Past goal"', async () => {
   const { phone, runtime, activityId } = await setUpActivity({
     ...HANDS_FREE_PUSH_UPS,
     baseline: 2,

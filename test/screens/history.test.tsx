@@ -4,8 +4,8 @@ import { chooseOption, launchApp, lockPhone, openTab, pressButton } from '../sup
 import { launchHistory, listSessionRows } from '../support/history';
 import { failWrites } from '../support/phone';
 import {
+  completeSets,
   finishSet,
-  passSets,
   rateAndClose,
   runToFinish,
   skipRest,
@@ -114,7 +114,7 @@ describe('the session list', () => {
 
     await pressButton('Decrease set 1');
     await skipRest();
-    await passSets(3);
+    await completeSets(3);
     await finishSet();
     expect(screen.getByText('43')).toBeOnTheScreen();
     await rateAndClose('Good');
@@ -198,9 +198,9 @@ describe('the session detail', () => {
 
   test('offers a retry when the deletion fails', async () => {
     const phone = await openSession();
-    const restoreWrites = failWrites(phone);
+    const allowWrites = failWrites(phone);
     await deleteOpenSession();
-    restoreWrites();
+    allowWrites();
 
     await pressButton('Try again');
 

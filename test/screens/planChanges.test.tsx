@@ -84,11 +84,11 @@ describe('a day off', () => {
 
   test('that cannot be stored is reported and can be retried', async () => {
     const phone = await setUpPlan();
-    const restoreWrites = failWrites(phone);
+    const allowWrites = failWrites(phone);
 
     await takeDayOff('15 January');
     expect(getDayLabel('15 January')).toMatch('session 2');
-    restoreWrites();
+    allowWrites();
     await pressButton('Try again');
 
     expect(getDayLabel('15 January')).toMatch('day off');

@@ -9,7 +9,7 @@ beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
 });
 
-test('a database that fails to open shows an error, and opens whole on the retry', async () => {
+test('a database that fails to open shows an error, and opens with its data on the retry', async () => {
   const { phone } = await setUpActivity();
   phone.shouldFailQuery = () => true;
   await launchApp(phone);

@@ -3,9 +3,9 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { advanceTime, killApp, launchApp, lockPhone, pressButton } from '../support/app';
 import { failWrites, selectRows } from '../support/phone';
 import {
+  completeSets,
   finishSet,
   getPad,
-  passSets,
   pressPrimaryButton,
   startFirstSet,
   submitNumber,
@@ -185,7 +185,7 @@ describe('leaving', () => {
 
   test('the back swipe in set 2 asks first and loses nothing', async () => {
     await openFirstSet();
-    await passSets(1);
+    await completeSets(1);
     await tapReps(4);
 
     const nativeScreen = listHostElements().findLast(
@@ -213,7 +213,7 @@ describe('leaving', () => {
 
   test('quitting keeps the finished sets and leaves the plan as it was', async () => {
     const phone = await openFirstSet();
-    await passSets(2);
+    await completeSets(2);
 
     await quitSession();
 
@@ -234,7 +234,7 @@ describe('leaving', () => {
 
   test('a kill in set 3 at 4 reps relaunches in set 3 at 4 reps', async () => {
     const phone = await openFirstSet();
-    await passSets(2);
+    await completeSets(2);
     await tapReps(4);
 
     killApp();
@@ -246,7 +246,7 @@ describe('leaving', () => {
 
   test('a relaunch after 12 h ends the session early', async () => {
     const phone = await openFirstSet();
-    await passSets(1);
+    await completeSets(1);
     killApp();
     jest.setSystemTime(Date.now() + 12 * HOUR_MS);
 
@@ -257,7 +257,7 @@ describe('leaving', () => {
 
   test('a return to the foreground after 12 h goes back to Today', async () => {
     await openFirstSet();
-    await passSets(1);
+    await completeSets(1);
 
     await lockPhone(12 * HOUR_MS);
 
@@ -278,9 +278,9 @@ test('a set that could not be written is kept and saved by the retry', async () 
   const { phone } = await setUpActivity();
   await launchApp(phone);
   await startFirstSet();
-  const restoreWrites = failWrites(phone);
+  const allowWrites = failWrites(phone);
   await finishSet();
-  restoreWrites();
+  allowWrites();
 
   await pressButton('Try again');
 
@@ -290,11 +290,11 @@ test('a set that could not be written is kept and saved by the retry', async () 
 
 test('the retry of a failed quit asks again', async () => {
   const phone = await openFirstSet();
-  await passSets(1);
-  const restoreWrites = failWrites(phone);
+  await completeSets(1);
+  const allowWrites = failWrites(phone);
   await pressButton('Quit session');
   await pressButton('Quit');
-  restoreWrites();
+  allowWrites();
 
   await pressButton('Try again');
 

@@ -9,7 +9,7 @@ import {
   pressButton,
   toggleSwitch,
 } from '../support/app';
-import { finishSet, getPlannedSets, passSets, startFirstSet, tapReps } from '../support/runner';
+import { completeSets, finishSet, getPlannedSets, startFirstSet, tapReps } from '../support/runner';
 import { setUpActivity } from '../support/training';
 
 const DECORATIVE = { includeHiddenElements: true };
@@ -51,7 +51,7 @@ test('with Haptics off, a session does not vibrate', async () => {
 
 test('with Reduce motion on, passing the goal shows a glow without flames', async () => {
   await startSetAfterToggling('Reduce motion');
-  await passSets(4);
+  await completeSets(4);
 
   await tapReps(8);
 

@@ -54,9 +54,9 @@ describe('the editor', () => {
   test('a failed save keeps the name for the retry', async () => {
     const phone = await openNewActivity();
     typeText('Name', 'Burpees');
-    const restoreWrites = failWrites(phone);
+    const allowWrites = failWrites(phone);
     await pressButton('Save');
-    restoreWrites();
+    allowWrites();
 
     await pressButton('Try again');
 
@@ -119,9 +119,9 @@ describe('Baseline Setup', () => {
     const { phone } = await setUpActivity({ ...PUSH_UPS, baseline: null });
     await launchApp(phone);
     await pressButton('Set your baseline');
-    const restoreWrites = failWrites(phone);
+    const allowWrites = failWrites(phone);
     await pressButton('Create my plan');
-    restoreWrites();
+    allowWrites();
 
     typeText('Baseline', '20');
 

@@ -37,7 +37,7 @@ export const finishSet = () => pressPrimaryButton(/^Set done/);
 export const skipRest = () => pressPrimaryButton('Skip rest');
 
 /** Finishes sets at their targets and skips the rest after each. */
-export async function passSets(setCount) {
+export async function completeSets(setCount) {
   for (let index = 0; index < setCount; index += 1) {
     await finishSet();
     await skipRest();
@@ -47,7 +47,7 @@ export async function passSets(setCount) {
 /** Runs a CLIMB session in reps at its targets, up to Finish. */
 export async function runToFinish(buttonName = 'Start') {
   await startFirstSet(buttonName);
-  await passSets(4);
+  await completeSets(4);
   await finishSet();
 }
 

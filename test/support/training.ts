@@ -1,7 +1,11 @@
 import { createActivity, setManualBaseline } from '@/application/activities';
 import { getPlan } from '@/application/readModel';
 import { publishChange } from '@/application/runtime';
-import { abandonSession, completeSession, startSession } from '@/application/sessionLifecycle';
+import {
+  commitAbandonedSession,
+  commitCompletedSession,
+  startSession,
+} from '@/application/sessionLifecycle';
 import { startRuntime } from '@/application/startRuntime';
 import { findActiveSession } from '@/data/activeSession';
 
@@ -74,13 +78,17 @@ export function performSession(
   };
 
   if (results.length < session.targets.length) {
-    abandonSession(runtime, active, endedAt);
+    commitAbandonedSession(runtime, active, endedAt);
   } else {
     const outcome =
       session.kind === 'test'
         ? { type: 'baselineMeasured', source: 'test', baseline: results[0].actual }
         : { type: 'rated', rating };
-    completeSession(runtime, active, { sessionDate: session.date, outcome, dayOffDate: null });
+    commitCompletedSession(runtime, active, {
+      sessionDate: session.date,
+      outcome,
+      dayOffDate: null,
+    });
   }
   return session.id;
 }

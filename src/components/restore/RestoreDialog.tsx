@@ -43,10 +43,13 @@ function buildConfirmation(backup: Backup, hasData: boolean, onPress: () => void
   };
 }
 
-function buildContent({ state, chooseFile, confirm }: Restore, hasData: boolean): DialogContent {
+function buildContent(
+  { state, chooseFile, confirmRestore }: Restore,
+  hasData: boolean,
+): DialogContent {
   switch (state.step) {
     case 'confirming':
-      return buildConfirmation(state.backup, hasData, () => confirm(state.backup));
+      return buildConfirmation(state.backup, hasData, () => confirmRestore(state.backup));
     case 'rejected': {
       const { title, reason } = describeProblem(state.problem);
       return {
@@ -59,7 +62,7 @@ function buildContent({ state, chooseFile, confirm }: Restore, hasData: boolean)
       return {
         title: t('backup.restore.failedTitle'),
         body: t('backup.restore.failedBody'),
-        choices: [{ label: t('common.retry'), onPress: () => confirm(state.backup) }],
+        choices: [{ label: t('common.retry'), onPress: () => confirmRestore(state.backup) }],
       };
     default:
       return CLOSED_CONTENT;
@@ -75,7 +78,7 @@ export function RestoreDialog({ restore }: { restore: Restore }): ReactNode {
       {...content}
       isOpen={content !== CLOSED_CONTENT}
       cancelLabel={t('common.cancel')}
-      onClose={restore.dismiss}
+      onClose={restore.dismissDialog}
     />
   );
 }

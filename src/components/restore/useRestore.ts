@@ -22,8 +22,8 @@ export type Restore = {
   /** Describes the work in progress, or the finished restore. */
   statusMessage: string | null;
   chooseFile: () => void;
-  confirm: (backup: Backup) => void;
-  dismiss: () => void;
+  confirmRestore: (backup: Backup) => void;
+  dismissDialog: () => void;
 };
 
 function getStatusMessage(state: RestoreState): string | null {
@@ -64,7 +64,7 @@ export function useRestore(): Restore {
     }
   }
 
-  async function confirm(backup: Backup): Promise<void> {
+  async function confirmRestore(backup: Backup): Promise<void> {
     setState({ step: 'restoring' });
     await waitForPaint();
     try {
@@ -81,7 +81,7 @@ export function useRestore(): Restore {
     isBusy,
     statusMessage,
     chooseFile: () => void chooseFile(),
-    confirm: backup => void confirm(backup),
-    dismiss: () => setState({ step: 'idle' }),
+    confirmRestore: backup => void confirmRestore(backup),
+    dismissDialog: () => setState({ step: 'idle' }),
   };
 }

@@ -12,7 +12,7 @@ import { useCardSharing } from './useCardSharing';
 
 /** "Share card" and "Save to photos". A message appears above them, where it is sure to be in view. */
 export function ShareActions({ activity, record }: ShareCardProps): ReactNode {
-  const { cardRef, outcome, isBusy, runAction } = useCardSharing();
+  const { cardRef, outcome, isBusy, startCardExport } = useCardSharing();
 
   return (
     <View className="gap-2">
@@ -22,13 +22,13 @@ export function ShareActions({ activity, record }: ShareCardProps): ReactNode {
           icon={Share}
           label={t('share.shareCard')}
           isDisabled={isBusy}
-          onPress={() => runAction('share')}
+          onPress={() => startCardExport('share')}
         />
         <RowButton
           icon={Download}
           label={t('share.saveToPhotos')}
           isDisabled={isBusy}
-          onPress={() => runAction('save')}
+          onPress={() => startCardExport('save')}
         />
       </ButtonRow>
       <ShareCard ref={cardRef} activity={activity} record={record} />

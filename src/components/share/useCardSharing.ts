@@ -17,7 +17,7 @@ type CardSharing = {
   outcome: CardOutcome | null;
   isBusy: boolean;
   /** Captures the card as it is now, then shares or saves it. */
-  runAction: (action: CardAction) => void;
+  startCardExport: (action: CardAction) => void;
 };
 
 export function useCardSharing(): CardSharing {
@@ -39,7 +39,7 @@ export function useCardSharing(): CardSharing {
     }
   }
 
-  function runAction(action: CardAction): void {
+  function startCardExport(action: CardAction): void {
     if (!cardRef.current) return;
     setOutcome(null);
     setIsBusy(true);
@@ -49,5 +49,5 @@ export function useCardSharing(): CardSharing {
     });
   }
 
-  return { cardRef, outcome, isBusy, runAction };
+  return { cardRef, outcome, isBusy, startCardExport };
 }

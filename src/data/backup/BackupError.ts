@@ -6,7 +6,7 @@ export type RecordLocation =
   | { section: keyof BackupRecords; index: number; nameOrDate: string | null };
 
 export type BackupProblem =
-  | { cause: 'unreadable' | 'tooLarge' | 'damaged' | 'foreign' | 'newer' }
+  | { cause: 'unreadable' | 'tooLarge' | 'malformedJson' | 'unknownFormat' | 'unsupportedVersion' }
   | { cause: 'duplicateId' | 'unknownActivity'; location: RecordLocation }
   /** `path` leads from the record to `value`, which is undefined for a missing field. */
   | { cause: 'invalidValue'; location: RecordLocation; path: PropertyKey[]; value: unknown };

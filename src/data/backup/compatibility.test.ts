@@ -38,21 +38,21 @@ describe('a version 1 database', () => {
   });
 
   test('exports every record except the active session', async () => {
-    const device = await startPhone({ databaseBytes, time: FIXTURE_TIME });
+    const fixture = await startPhone({ databaseBytes, time: FIXTURE_TIME });
 
-    const exported = JSON.parse(await exportText(device));
+    const exported = JSON.parse(await exportText(fixture));
 
     expect(exported).toMatchObject({ activities, baselineEntries, sessions });
   });
 });
 
 test('a version 1 export restores every record and preference', async () => {
-  const device = await startPhone();
+  const fixture = await startPhone();
 
-  await restoreText(device.runtime, VERSION_1_EXPORT);
+  await restoreText(fixture.runtime, VERSION_1_EXPORT);
 
   expect(sessions).toHaveLength(10);
-  expect(JSON.parse(await exportText(device))).toMatchObject({
+  expect(JSON.parse(await exportText(fixture))).toMatchObject({
     activities,
     baselineEntries,
     sessions,

@@ -29,7 +29,10 @@ function parseJson(text: string): unknown {
     return JSON.parse(json);
   } catch (error) {
     const isPartialObject = json === '' || json.startsWith('{');
-    throw new BackupError({ cause: isPartialObject ? 'damaged' : 'foreign' }, { cause: error });
+    throw new BackupError(
+      { cause: isPartialObject ? 'malformedJson' : 'unknownFormat' },
+      { cause: error },
+    );
   }
 }
 
@@ -89,10 +92,11 @@ function checkReferences<Field extends string>(
 /** Validates the whole text of an export. Throws a `BackupError` for the first problem. */
 export function parseBackup(text: string): Backup {
   const json = parseJson(text);
-  if (getProperty(json, 'format') !== FORMAT_MARKER) throw new BackupError({ cause: 'foreign' });
+  if (getProperty(json, 'format') !== FORMAT_MARKER)
+    throw new BackupError({ cause: 'unknownFormat' });
   const version = getProperty(json, 'formatVersion');
   if (typeof version === 'number' && version > FORMAT_VERSION) {
-    throw new BackupError({ cause: 'newer' });
+    throw new BackupError({ cause: 'unsupportedVersion' });
   }
 
   const header = parseRecord(headerSchema, json, { section: 'header' });

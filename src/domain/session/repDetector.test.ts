@@ -16,10 +16,10 @@ const buildFar = at => ({ isNear: false, at });
 
 test.each([
   ['150 ms near is a rep', [buildNear(0), buildFar(150)], [150]],
-  ['149 ms near is too shallow', [buildNear(0), buildFar(149)], []],
+  ['149 ms near is below the minimum duration', [buildNear(0), buildFar(149)], []],
   ['an initial far reading is not a rep', [buildFar(500)], []],
   [
-    'a repeated near reading does not restart the depth timer',
+    'a repeated near reading does not restart the near duration',
     [buildNear(0), buildNear(100), buildFar(200)],
     [200],
   ],

@@ -1,4 +1,4 @@
-/** A rep is deep enough when the sensor reads near for this long. */
+/** The sensor must read near for at least this long before a rep. */
 const MIN_NEAR_MS = 150;
 const DEBOUNCE_MS = 400;
 
@@ -16,7 +16,7 @@ export function detectRep(
   const { nearSince, lastRepAt } = detector;
   if (isNear) return { detector: { nearSince: nearSince ?? at, lastRepAt }, isRep: false };
 
-  const isDeepEnough = nearSince !== null && at - nearSince >= MIN_NEAR_MS;
-  const isRep = isDeepEnough && (lastRepAt === null || at - lastRepAt >= DEBOUNCE_MS);
+  const hasMinNearDuration = nearSince !== null && at - nearSince >= MIN_NEAR_MS;
+  const isRep = hasMinNearDuration && (lastRepAt === null || at - lastRepAt >= DEBOUNCE_MS);
   return { detector: { nearSince: null, lastRepAt: isRep ? at : lastRepAt }, isRep };
 }

@@ -36,15 +36,15 @@ export const backup = {
       title: 'That file is too large',
       reason: 'Emberset restores files of up to {{megabytes}} MB.',
     },
-    damaged: {
+    malformedJson: {
       title: 'That file is cut off or damaged',
       reason: 'Copy it to this phone again, or make a new export.',
     },
-    foreign: {
+    unknownFormat: {
       title: 'That is not an Emberset export',
       reason: 'Look for a file named like emberset-2027-01-13.json.',
     },
-    newer: {
+    unsupportedVersion: {
       title: 'That export is from a newer Emberset',
       reason: 'Update the app, then restore it again.',
     },

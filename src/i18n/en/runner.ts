@@ -57,7 +57,7 @@ export const runner = {
   handsFree: {
     toggle: 'Hands-free counting',
     hint: 'Lower your face to the phone, or tap',
-    silentHint: 'The sensor has not seen you yet. Tap anywhere to count.',
+    timeoutHint: 'The sensor has not seen you yet. Tap anywhere to count.',
     guideTitle: 'Count hands-free',
     guidePicture: 'A phone lies on the floor, under the face of a person doing a push-up',
     guideBody:

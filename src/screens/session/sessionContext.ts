@@ -18,5 +18,7 @@ export function useSession<Value>(selector: (session: SessionStoreState) => Valu
 
 /** The retry of a failed write of the session's progress, or null when it is stored. */
 export function useSaveRetry(): (() => void) | null {
-  return useSession(({ hasSaveFailed, save }) => (hasSaveFailed ? save : null));
+  return useSession(({ hasSaveFailed, persistProgress }) =>
+    hasSaveFailed ? persistProgress : null,
+  );
 }

@@ -6,14 +6,14 @@ import { waitForPaint } from '@/hooks/waitForPaint';
 
 type ExportStep = 'idle' | 'writing' | 'failed';
 
-type Export = { step: ExportStep; start: () => void; dismiss: () => void };
+type Export = { step: ExportStep; startExport: () => void; dismissError: () => void };
 
 /** Writes the export and hands it to the share sheet. */
 export function useExport(): Export {
   const runtime = useRuntime();
   const [step, setStep] = useState<ExportStep>('idle');
 
-  async function start(): Promise<void> {
+  async function startExport(): Promise<void> {
     if (step === 'writing') return;
     setStep('writing');
     await waitForPaint();
@@ -27,5 +27,5 @@ export function useExport(): Export {
     }
   }
 
-  return { step, start: () => void start(), dismiss: () => setStep('idle') };
+  return { step, startExport: () => void startExport(), dismissError: () => setStep('idle') };
 }

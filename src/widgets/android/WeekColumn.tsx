@@ -15,9 +15,9 @@ const DAY_STYLES: Record<WidgetDay['status'], FlexWidgetStyle> = {
   free: { backgroundColor: colors.track },
 };
 
-type DayCellProps = { day: WidgetDay };
+type WidgetDayTileProps = { day: WidgetDay };
 
-function DayCell({ day }: DayCellProps): ReactElement {
+function WidgetDayTile({ day }: WidgetDayTileProps): ReactElement {
   return (
     <FlexWidget style={{ flex: 1, width: 0, alignItems: 'center', flexGap: 3 }}>
       <FlexWidget
@@ -58,7 +58,7 @@ export function WeekColumn({ session }: WeekColumnProps): ReactElement {
       </FlexWidget>
       <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', flexGap: 3 }}>
         {session.week.map((day, index) => (
-          <DayCell key={index} day={day} />
+          <WidgetDayTile key={index} day={day} />
         ))}
       </FlexWidget>
     </FlexWidget>

@@ -11,7 +11,7 @@ import { NoSessions } from './NoSessions';
 import { RecordedSessionRow } from './RecordedSessionRow';
 import { useSessionPages } from './useSessionPages';
 
-/** Within this many points of the top, the list scrolls up to a new session instead of staying put. */
+/** An inserted row keeps the scroll position, or scrolls to the top from within the threshold, in points. */
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 60 };
 
 const ROWS_PER_SCREEN = 11;

@@ -14,7 +14,7 @@ import { Text } from '@/ui/Text';
 import { StepButtons } from './StepButtons';
 import { WeeklyVolumeChart } from './WeeklyVolumeChart';
 
-function formatRange({ firstDate, lastDate }: DateRange): string {
+function formatWeekRange({ firstDate, lastDate }: DateRange): string {
   return t('history.weeks.range', {
     firstDate: formatDate(firstDate, 'dayAndMonth'),
     lastDate: formatDate(lastDate, 'fullShort'),
@@ -41,7 +41,7 @@ export function WeeklyVolumeCard({
   function showPage(index: number): void {
     setPageIndex(index);
     AccessibilityInfo.announceForAccessibility(
-      formatRange(getWeekPageRange(readModel.today, readModel.firstWeekday, index)),
+      formatWeekRange(getWeekPageRange(readModel.today, readModel.firstWeekday, index)),
     );
   }
 
@@ -52,7 +52,7 @@ export function WeeklyVolumeCard({
           <Text role="heading" variant="overline" color="muted">
             {t(`history.weeks.title.${unit}`)}
           </Text>
-          <Text variant="captionStrong">{formatRange(range)}</Text>
+          <Text variant="captionStrong">{formatWeekRange(range)}</Text>
         </View>
         <StepButtons
           previous={{

@@ -17,7 +17,7 @@ import { Text } from '@/ui/Text';
 import { formatSessionName } from '../describePlan';
 import { PlannedSessionRow } from './PlannedSessionRow';
 
-/** Adds what the row's date tile leaves open: today, tomorrow or another month. */
+/** Appends "Today" or "Tomorrow" to `name`, or the day and month if `date` is in another month. */
 function formatTitle(name: string, date: LocalDate, today: LocalDate): string {
   const dayCount = countDaysBetween(today, date);
   if (dayCount <= 1)

@@ -34,7 +34,7 @@ function SessionResults({ session, unit }: SessionResultsProps): ReactNode {
 
 type RecordedSessionsProps = { day: CalendarDay; unit: Unit };
 
-/** A row for each session of the day. A session that has the day to itself also shows its sets. */
+/** A row for each session of the day. Its sets show too if no other is recorded or planned. */
 export function RecordedSessions({ day, unit }: RecordedSessionsProps): ReactNode {
   const navigation = useNavigation();
   const { closeSheet } = usePlanActions();

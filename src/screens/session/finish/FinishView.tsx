@@ -43,7 +43,9 @@ import { UpNextCard } from './UpNextCard';
 export function FinishView({ onRequestNumber }: NumberRequestProps): ReactNode {
   const runtime = useRuntime();
   const { today } = useReadModel();
-  const { session, plan, state, isClosed, complete, abandon } = useSession(current => current);
+  const { session, plan, state, isClosed, completeSession, abandonSession } = useSession(
+    current => current,
+  );
   const { runWrite, retryWrite } = useWrite();
   const retrySave = useSaveRetry();
   const leaveScreen = useLeaveGuard(true, handleDone);
@@ -65,7 +67,7 @@ export function FinishView({ onRequestNumber }: NumberRequestProps): ReactNode {
 
   function completeWith(chosenOutcome: Outcome): void {
     runWrite(() => {
-      complete(buildCompletion(chosenOutcome));
+      completeSession(buildCompletion(chosenOutcome));
       leaveScreen(RETURN_HOME);
     });
   }
@@ -79,7 +81,7 @@ export function FinishView({ onRequestNumber }: NumberRequestProps): ReactNode {
   /** A result that is too low for a baseline ends the session early, so the day stays open. */
   function rejectResult(nextStep: NextStep): void {
     runWrite(() => {
-      abandon(state.phase.startedAt);
+      abandonSession(state.phase.startedAt);
       if (nextStep === 'postpone') return leaveScreen(RETURN_HOME);
       if (nextStep === 'enterNumber') return leaveScreen(buildBaselineSetupAction(activityId));
       startSession(runtime, activityId, kind === 'max' ? 'max' : 'planned');

@@ -30,7 +30,7 @@ export function QuitGuard(): ReactNode {
 
   function quitSession(endedAt: number): void {
     runWrite(() => {
-      store.getState().abandon(endedAt);
+      store.getState().abandonSession(endedAt);
       leaveScreen(RETURN_HOME);
     });
   }

@@ -80,7 +80,7 @@ type RepSetProps = NumberRequestProps & {
 export function RepSet({ canStart, isHandsFree, onRequestNumber }: RepSetProps): ReactNode {
   const dispatch = useSession(session => session.dispatch);
   const phaseName = useSession(({ state }) => state.phase.name);
-  const { isSensorSilent, isSensorCovered } = useHandsFreeCounting(
+  const { hasSensorTimedOut, isSensorCovered } = useHandsFreeCounting(
     isHandsFree && phaseName === 'counting',
   );
 
@@ -95,7 +95,9 @@ export function RepSet({ canStart, isHandsFree, onRequestNumber }: RepSetProps):
     if (!isLeftToSensor) dispatch({ type: 'countRep' });
   }
 
-  const handsFreeHint = t(isSensorSilent ? 'runner.handsFree.silentHint' : 'runner.handsFree.hint');
+  const handsFreeHint = t(
+    hasSensorTimedOut ? 'runner.handsFree.timeoutHint' : 'runner.handsFree.hint',
+  );
   return (
     <>
       <RepPad onCount={handleCount}>

@@ -5,11 +5,11 @@ import { useRuntime } from '@/hooks/useRuntime';
 
 import { useSession } from '../sessionContext';
 
-const SILENCE_TIMEOUT_MS = 10_000;
+const SENSOR_TIMEOUT_MS = 10_000;
 
 type HandsFreeCounting = {
   /** True when the sensor has not read near within the timeout. */
-  isSensorSilent: boolean;
+  hasSensorTimedOut: boolean;
   isSensorCovered: () => boolean;
 };
 
@@ -18,29 +18,29 @@ export function useHandsFreeCounting(isListening: boolean): HandsFreeCounting {
   const { proximitySource } = useRuntime();
   const dispatch = useSession(session => session.dispatch);
   const detectorRef = useRef(INITIAL_REP_DETECTOR);
-  const [isSensorSilent, setIsSensorSilent] = useState(false);
+  const [hasSensorTimedOut, setHasSensorTimedOut] = useState(false);
 
   useEffect(() => {
     if (!isListening) return;
-    const timeout = setTimeout(() => setIsSensorSilent(true), SILENCE_TIMEOUT_MS);
+    const timeout = setTimeout(() => setHasSensorTimedOut(true), SENSOR_TIMEOUT_MS);
     const unsubscribe = proximitySource.subscribe(reading => {
       const { detector, isRep } = detectRep(detectorRef.current, reading);
       detectorRef.current = detector;
       if (isRep) dispatch({ type: 'countRep' });
       if (!reading.isNear) return;
       clearTimeout(timeout);
-      setIsSensorSilent(false);
+      setHasSensorTimedOut(false);
     });
     return () => {
       clearTimeout(timeout);
       unsubscribe();
       detectorRef.current = INITIAL_REP_DETECTOR;
-      setIsSensorSilent(false);
+      setHasSensorTimedOut(false);
     };
   }, [dispatch, isListening, proximitySource]);
 
   return {
-    isSensorSilent,
+    hasSensorTimedOut,
     isSensorCovered: useCallback(() => detectorRef.current.nearSince !== null, []),
   };
 }

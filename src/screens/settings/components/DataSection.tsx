@@ -39,7 +39,7 @@ export function DataSection(): ReactNode {
           title={t('backup.export.action')}
           subtitle={exportMessage ?? undefined}
           trailing={exportMessage === null ? undefined : <Spinner />}
-          onPress={dataExport.start}
+          onPress={dataExport.startExport}
         />
         <ListRow
           leading={<IconTile icon={ArchiveRestore} />}
@@ -60,9 +60,9 @@ export function DataSection(): ReactNode {
         isOpen={dataExport.step === 'failed'}
         title={t('backup.export.failedTitle')}
         body={t('backup.export.failedBody')}
-        choices={[{ label: t('common.retry'), onPress: dataExport.start }]}
+        choices={[{ label: t('common.retry'), onPress: dataExport.startExport }]}
         cancelLabel={t('common.cancel')}
-        onClose={dataExport.dismiss}
+        onClose={dataExport.dismissError}
       />
       <RestoreDialog restore={restore} />
       <ChoiceDialog

@@ -59,11 +59,11 @@ export function buildFlamePath(layer: FlameLayer, time: number, scale: number): 
     const height = 4 + fullHeight * getEnvelope(middle) * variation;
     const sway = 0.15 * height * getFlicker(time, seed + 50);
     const valley = getValleyHeight(middle);
-    const belly = valley + (height - valley) * 0.4;
-    const neck = valley + (height - valley) * 0.62;
+    const lowerControlHeight = valley + (height - valley) * 0.4;
+    const upperControlHeight = valley + (height - valley) * 0.62;
 
-    path += `C${formatPoint(left + step * 0.02, belly, -sway * 0.4)} ${formatPoint(middle, neck, -sway * 0.3)} ${formatPoint(middle, height, sway)}`;
-    path += `C${formatPoint(middle + step * 0.12, neck, -sway * 0.1)} ${formatPoint(right - step * 0.02, belly, -sway * 0.4)} ${formatPoint(right, getValleyHeight(right), 0)}`;
+    path += `C${formatPoint(left + step * 0.02, lowerControlHeight, -sway * 0.4)} ${formatPoint(middle, upperControlHeight, -sway * 0.3)} ${formatPoint(middle, height, sway)}`;
+    path += `C${formatPoint(middle + step * 0.12, upperControlHeight, -sway * 0.1)} ${formatPoint(right - step * 0.02, lowerControlHeight, -sway * 0.4)} ${formatPoint(right, getValleyHeight(right), 0)}`;
   }
 
   const arc = `A${BASE_RADIUS} ${BASE_RADIUS} 0 1 0 0`;

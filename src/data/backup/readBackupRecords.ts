@@ -12,7 +12,7 @@ import {
 } from '../schema';
 import type { BackupActivity, BackupRecords, BackupSession } from './format';
 
-function groupRows<Row>(rows: Row[], getKey: (row: Row) => string): Map<string, Row[]> {
+function groupRowsByKey<Row>(rows: Row[], getKey: (row: Row) => string): Map<string, Row[]> {
   const groups = new Map<string, Row[]>();
   for (const row of rows) {
     const group = groups.get(getKey(row));
@@ -23,7 +23,7 @@ function groupRows<Row>(rows: Row[], getKey: (row: Row) => string): Map<string, 
 }
 
 function readActivities(database: Database): BackupActivity[] {
-  const overridesByActivityId = groupRows(
+  const overridesByActivityId = groupRowsByKey(
     database.select().from(dateOverrides).orderBy(dateOverrides.date).all(),
     row => row.activityId,
   );
@@ -71,7 +71,7 @@ function toBackupSession(
 }
 
 function readSessions(database: Database): BackupSession[] {
-  const resultsBySessionId = groupRows(
+  const resultsBySessionId = groupRowsByKey(
     database.select().from(setResults).orderBy(setResults.sessionId, setResults.order).all(),
     row => row.sessionId,
   );
@@ -85,7 +85,7 @@ function readSessions(database: Database): BackupSession[] {
 }
 
 /** Every record except an active session, in insertion order, with five queries. */
-export function readRecords(database: Database): BackupRecords {
+export function readBackupRecords(database: Database): BackupRecords {
   return {
     activities: readActivities(database),
     baselineEntries: database
