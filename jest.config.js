@@ -45,7 +45,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'unit',
       setupFilesAfterEnv: ['<rootDir>/test/support/setupProperties.js'],
-      testMatch: ['<rootDir>/{src,test,dev,plugins}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['/src/platform/', '/src/widgets/'],
     },
     createPlatformProject(

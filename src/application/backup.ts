@@ -8,9 +8,9 @@ import { removeSecPerRep } from '@/data/pace';
 import { toLocalDate } from '@/domain/localDate';
 import type { PickedFile } from '@/services/sharing';
 
+import { ensureNotificationPermission } from './notificationPermission';
 import { recomputePace } from './pace';
 import { updatePreferences } from './preferences';
-import { ensureNotificationPermission } from './restAlert';
 import { commitChange, logDeviceError, publishChange, type Runtime } from './runtime';
 
 /** Writes all data to a temporary file and returns its URI. */

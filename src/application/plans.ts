@@ -1,10 +1,6 @@
 import { savePlan } from '@/data/plans';
-import { listRecordedSessions } from '@/data/sessions';
-import { getWeekRange, type DateRange, type LocalDate } from '@/domain/localDate';
-import { buildCalendarDays, type ActivityDay, type CalendarDay } from '@/domain/plan/calendar';
 import { updateSettings, type Plan } from '@/domain/plan/plan';
 
-import type { ReadModel } from './readModel';
 import { commitChange, type Runtime } from './runtime';
 
 /** Stores plans that a domain function has changed, in one transaction. */
@@ -29,33 +25,4 @@ export function saveSchedules(runtime: Runtime, plans: Plan[]): void {
     );
   });
   savePlans(runtime, changedPlans);
-}
-
-/** For each date of `range`, the day of each of `plans`. Runs one query, limited to `range`. */
-export function readCalendar(
-  { database, today }: ReadModel,
-  plans: Plan[],
-  range: DateRange,
-): Map<LocalDate, ActivityDay[]> {
-  const activityIds = plans.map(plan => plan.activity.id);
-  const sessions = listRecordedSessions(database, activityIds, range);
-  const daysByDate = new Map<LocalDate, ActivityDay[]>();
-  for (const plan of plans) {
-    const recordedSessions = sessions.filter(session => session.activityId === plan.activity.id);
-    for (const day of buildCalendarDays({ plan, today, range, recordedSessions })) {
-      daysByDate.set(day.date, [...(daysByDate.get(day.date) ?? []), { plan, day }]);
-    }
-  }
-  return daysByDate;
-}
-
-/** The seven days of the week that contains `today`. */
-export function readWeek(
-  { database, firstWeekday }: ReadModel,
-  plan: Plan,
-  today: LocalDate,
-): CalendarDay[] {
-  const range = getWeekRange(today, firstWeekday);
-  const recordedSessions = listRecordedSessions(database, [plan.activity.id], range);
-  return buildCalendarDays({ plan, today, range, recordedSessions });
 }

@@ -1,9 +1,7 @@
 import { getCurrentTarget, type SessionState } from '@/domain/session/state';
 import { formatAmount } from '@/i18n/formatAmount';
 import { t } from '@/i18n/translate';
-import type { NotificationPermission, RestLabel } from '@/services/restAlerts';
-
-import type { Runtime } from './runtime';
+import type { RestLabel } from '@/services/restAlerts';
 
 export function buildRestLabel(activityName: string, state: SessionState): RestLabel {
   return {
@@ -15,12 +13,4 @@ export function buildRestLabel(activityName: string, state: SessionState): RestL
       amount: formatAmount(getCurrentTarget(state), state.unit),
     }),
   };
-}
-
-/** Shows the system prompt only while the permission is undetermined. */
-export async function ensureNotificationPermission({
-  restAlerts,
-}: Runtime): Promise<NotificationPermission> {
-  const permission = await restAlerts.getPermission();
-  return permission === 'undetermined' ? restAlerts.requestPermission() : permission;
 }

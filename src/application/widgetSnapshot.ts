@@ -9,8 +9,8 @@ import { formatDate, formatUpcomingDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
 import type { WidgetContent, WidgetDay, WidgetSession, WidgetSnapshot } from '@/services/widgets';
 
+import { readWeek } from './calendar';
 import { buildTodayUrl } from './deepLinks';
-import { readWeek } from './plans';
 import type { ReadModel } from './readModel';
 
 const SNAPSHOT_DAY_COUNT = 14;

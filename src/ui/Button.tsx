@@ -11,7 +11,6 @@ const VARIANTS = {
   secondary: { className: 'bg-inset', color: 'foreground' },
   ghost: { className: '', color: 'foreground' },
   danger: { className: 'bg-danger', color: 'dangerForeground' },
-  dangerGhost: { className: '', color: 'danger' },
 } as const;
 
 const SIZES = {

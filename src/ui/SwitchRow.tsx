@@ -14,7 +14,7 @@ function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
   return (
     <View className={cx('w-12.5 rounded-full p-0.75', isOn ? 'bg-accent' : 'bg-inset')}>
       <Animated.View style={thumbStyle}>
-        <View className="size-6 rounded-full bg-white shadow-raised" />
+        <View className="size-6 rounded-full bg-switch-thumb shadow-raised" />
       </Animated.View>
     </View>
   );

@@ -31,6 +31,8 @@
 }
 
 @theme {
+  --color-switch-thumb: #ffffff;
+
   --spacing: 4px;
   --spacing-screen: 20px;
   --spacing-card: 18px;

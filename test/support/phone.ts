@@ -8,7 +8,7 @@ import { createDeviceStore } from '../../dev/standIns/deviceState';
 import { createMemoryKeyValueStore } from '../../dev/standIns/memoryKeyValueStore';
 
 /** A Wednesday, which is a training day of a new plan. */
-export const DEFAULT_TIME = '2027-01-13T09:00';
+const DEFAULT_TIME = '2027-01-13T09:00';
 
 const sqlJsReady = initSqlJs({
   wasmBinary: readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm')),

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { ensureNotificationPermission } from '@/application/notificationPermission';
 import { updatePreferences } from '@/application/preferences';
-import { ensureNotificationPermission } from '@/application/restAlert';
 import { logDeviceError } from '@/application/runtime';
 import { useReadModel } from '@/hooks/useReadModel';
 import { useRuntime } from '@/hooks/useRuntime';

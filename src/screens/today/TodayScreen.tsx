@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactNode } from 'react';
 
-import { readWeek } from '@/application/plans';
+import { readWeek } from '@/application/calendar';
 import { ActivityPicker } from '@/components/ActivityPicker';
 import type { Plan } from '@/domain/plan/plan';
 import { getNextSession } from '@/domain/plan/projection';

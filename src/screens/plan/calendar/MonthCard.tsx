@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { readCalendar } from '@/application/plans';
+import { readCalendar } from '@/application/calendar';
 import { getMonthRange, type LocalDate } from '@/domain/localDate';
 import type { Plan } from '@/domain/plan/plan';
 import { useReadModel } from '@/hooks/useReadModel';

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { readCalendar } from '@/application/plans';
+import { readCalendar } from '@/application/calendar';
 import type { ActivityDay } from '@/domain/plan/calendar';
 import type { Plan } from '@/domain/plan/plan';
 import { useReadModel } from '@/hooks/useReadModel';

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ensureNotificationPermission } from '@/application/restAlert';
+import { ensureNotificationPermission } from '@/application/notificationPermission';
 import { logDeviceError } from '@/application/runtime';
 import { useHasProximitySensor } from '@/hooks/useHasProximitySensor';
 import { usePreference } from '@/hooks/useReadModel';
