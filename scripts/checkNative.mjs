@@ -5,7 +5,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { after, before, describe, it } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 
 import plistModule from '@expo/plist';
@@ -78,7 +78,7 @@ describe('generated projects', () => {
   after(() => fs.rmSync(projectRoot, { recursive: true }));
 
   describe('Android', () => {
-    it('declares only the expected permissions', async () => {
+    test('declares only the expected permissions', async () => {
       assert.deepEqual(listPermissions(await readManifest('main'), { isRemoved: false }), [
         'INTERNET',
         'MODIFY_AUDIO_SETTINGS',
@@ -89,12 +89,12 @@ describe('generated projects', () => {
       ]);
     });
 
-    it('removes INTERNET from the release build', async () => {
+    test('removes INTERNET from the release build', async () => {
       const manifest = await readManifest('release');
       assert.deepEqual(listPermissions(manifest, { isRemoved: true }), ['INTERNET']);
     });
 
-    it('blocks the camera, microphone, media and push permissions of libraries', async () => {
+    test('blocks the camera, microphone, media and push permissions of libraries', async () => {
       assert.deepEqual(listPermissions(await readManifest('main'), { isRemoved: true }), [
         'CAMERA',
         'READ_EXTERNAL_STORAGE',
@@ -108,7 +108,7 @@ describe('generated projects', () => {
       ]);
     });
 
-    it('limits WRITE_EXTERNAL_STORAGE to Android 10 and earlier', async () => {
+    test('limits WRITE_EXTERNAL_STORAGE to Android 10 and earlier', async () => {
       const permissions = (await readManifest('main'))['uses-permission'];
       const { $ } = permissions.find(({ $ }) =>
         $['android:name'].endsWith('WRITE_EXTERNAL_STORAGE'),
@@ -116,19 +116,19 @@ describe('generated projects', () => {
       assert.equal($['android:maxSdkVersion'], '29');
     });
 
-    it('disables backups', async () => {
+    test('disables backups', async () => {
       const [application] = (await readManifest('main')).application;
       assert.equal(application.$['android:allowBackup'], 'false');
     });
 
-    it('opens emberset:// links', () => {
+    test('opens emberset:// links', () => {
       assert.match(
         readText('android/app/src/main/AndroidManifest.xml'),
         /android:scheme="emberset"/,
       );
     });
 
-    it('registers the widget with an update period of 30 minutes', async () => {
+    test('registers the widget with an update period of 30 minutes', async () => {
       const [application] = (await readManifest('main')).application;
       const receiverNames = application.receiver.map(({ $ }) => $['android:name']);
       assert.deepEqual(receiverNames, ['.widget.SessionWidget']);
@@ -136,48 +136,48 @@ describe('generated projects', () => {
       assert.match(provider, /android:updatePeriodMillis="1800000"/);
     });
 
-    it('embeds the fonts', () => {
+    test('embeds the fonts', () => {
       const fontDirectory = path.join(projectRoot, 'android/app/src/main/assets/fonts');
       assert.deepEqual(fs.readdirSync(fontDirectory).sort(), FONT_FILES);
     });
 
-    it('generates the icon that the rest countdown loads by name', () => {
+    test('generates the icon that the rest countdown loads by name', () => {
       const iconPath = 'android/app/src/main/res/drawable-xxhdpi/notification_icon.png';
       assert.ok(fs.existsSync(path.join(projectRoot, iconPath)));
     });
   });
 
   describe('iOS', () => {
-    it('gives the app only the app group entitlement', () => {
+    test('gives the app only the app group entitlement', () => {
       assert.deepEqual(readPlist('ios/Emberset/Emberset.entitlements'), APP_GROUP_ENTITLEMENTS);
     });
 
-    it('gives the widget extension the same app group', () => {
+    test('gives the widget extension the same app group', () => {
       const entitlements = readPlist('ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements');
       assert.deepEqual(entitlements, APP_GROUP_ENTITLEMENTS);
     });
 
-    it('has a usage description only for adding photos', () => {
+    test('has a usage description only for adding photos', () => {
       const keys = Object.keys(readPlist('ios/Emberset/Info.plist'));
       const usageKeys = keys.filter(key => key.endsWith('UsageDescription'));
       assert.deepEqual(usageKeys, ['NSPhotoLibraryAddUsageDescription']);
     });
 
-    it('has no background mode', () => {
+    test('has no background mode', () => {
       assert.equal(readPlist('ios/Emberset/Info.plist').UIBackgroundModes, undefined);
     });
 
-    it('opens emberset:// links', () => {
+    test('opens emberset:// links', () => {
       const urlTypes = readPlist('ios/Emberset/Info.plist').CFBundleURLTypes;
       assert.ok(urlTypes.some(type => type.CFBundleURLSchemes.includes('emberset')));
     });
 
-    it('enables the live activity', () => {
+    test('enables the live activity', () => {
       assert.equal(readPlist('ios/Emberset/Info.plist').NSSupportsLiveActivities, true);
       assert.match(readText('ios/ExpoWidgetsTarget/index.swift'), /WidgetLiveActivity\(\)/);
     });
 
-    it('builds the widget in four families', () => {
+    test('builds the widget in four families', () => {
       const sources = listBuildPhaseFiles('ExpoWidgetsTarget', 'PBXSourcesBuildPhase');
       assert.deepEqual(sources, ['SessionWidget.swift', 'index.swift']);
       assert.match(
@@ -187,7 +187,7 @@ describe('generated projects', () => {
     });
 
     for (const targetName of ['Emberset', 'ExpoWidgetsTarget']) {
-      it(`embeds the fonts in the ${targetName} target`, () => {
+      test(`embeds the fonts in the ${targetName} target`, () => {
         const resources = listBuildPhaseFiles(targetName, 'PBXResourcesBuildPhase');
         assert.deepEqual(
           resources.filter(name => name.endsWith('.ttf')),
@@ -200,7 +200,7 @@ describe('generated projects', () => {
 });
 
 describe('autolinking', () => {
-  it('links the proximity module and expo-widgets on iOS', () => {
+  test('links the proximity module and expo-widgets on iOS', () => {
     const podNames = resolveAutolinkedModules('apple').flatMap(({ pods }) =>
       pods.map(pod => pod.podName),
     );
@@ -208,7 +208,7 @@ describe('autolinking', () => {
     assert.ok(podNames.includes('ExpoWidgets'));
   });
 
-  it('links both local modules on Android', () => {
+  test('links both local modules on Android', () => {
     const classNames = resolveAutolinkedModules('android')
       .flatMap(({ projects }) => projects.flatMap(project => project.modules))
       .map(module => module.classifier);
@@ -216,7 +216,7 @@ describe('autolinking', () => {
     assert.ok(classNames.includes('app.emberset.restcountdown.RestCountdownModule'));
   });
 
-  it('excludes the iOS widget packages on Android', () => {
+  test('excludes the iOS widget packages on Android', () => {
     const packageNames = resolveAutolinkedModules('android').map(module => module.packageName);
     assert.ok(!packageNames.includes('expo-widgets'));
     assert.ok(!packageNames.includes('@expo/ui'));

@@ -7,15 +7,8 @@ import { updateSettings } from '@/domain/plan/plan';
 import { getNextSession } from '@/domain/plan/projection';
 import { RATINGS } from '@/domain/session/session';
 
-import {
-  dumpTables,
-  editExport,
-  exportText,
-  restoreText,
-  startPhone,
-  VERSION_1_EXPORT,
-} from '../../test/support/backup';
-import { selectRows } from '../../test/support/phone';
+import { editExport, exportText, restoreText, VERSION_1_EXPORT } from '../../test/support/backup';
+import { dumpTables, selectRows, startPhone } from '../../test/support/phone';
 import {
   addActivity,
   performSession,

@@ -1,11 +1,5 @@
-import {
-  dumpTables,
-  exportText,
-  restoreText,
-  startPhone,
-  VERSION_1_EXPORT,
-} from '../../test/support/backup';
-import { failWrites } from '../../test/support/phone';
+import { exportText, restoreText, VERSION_1_EXPORT } from '../../test/support/backup';
+import { dumpTables, failWrites, startPhone } from '../../test/support/phone';
 import { deleteAllData } from './deleteAllData';
 
 async function startPhoneWithData() {

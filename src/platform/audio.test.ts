@@ -35,7 +35,7 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('mixes with music, even for a cue that is requested before the audio mode is set', async () => {
+test('mixes with music, even for a cue that is requested before the audio mode is set', async () => {
   createAudio().play('rep');
   await waitForPlayback();
   expect(playbacks).toMatchObject([
@@ -43,13 +43,13 @@ it('mixes with music, even for a cue that is requested before the audio mode is 
   ]);
 });
 
-it('plays in silent mode', async () => {
+test('plays in silent mode', async () => {
   createAudio().play('three');
   await waitForPlayback();
   expect(playbacks).toMatchObject([{ audioMode: { playsInSilentMode: true } }]);
 });
 
-it('replays a clip that has ended', async () => {
+test('replays a clip that has ended', async () => {
   const audio = createAudio();
   audio.play('setDone');
   await waitForPlayback();
@@ -58,7 +58,7 @@ it('replays a clip that has ended', async () => {
   expect(playbacks).toHaveLength(2);
 });
 
-it.each(['rep', 'pastGoal'])('plays three overlapping "%s" cues on three players', async cue => {
+test.each(['rep', 'pastGoal'])('plays three overlapping "%s" cues on three players', async cue => {
   const audio = createAudio();
   audio.play(cue);
   audio.play(cue);
@@ -67,7 +67,7 @@ it.each(['rep', 'pastGoal'])('plays three overlapping "%s" cues on three players
   expect(new Set(playbacks.map(({ player }) => player)).size).toBe(3);
 });
 
-it('logs a playback failure instead of throwing', async () => {
+test('logs a playback failure instead of throwing', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation();
   const error = new Error('Audio session activation failed');
   createAudioPlayer.mockReturnValue({ seekTo: () => Promise.reject(error) });

@@ -6,7 +6,7 @@ import { createCardCapture } from './cardCapture';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
-it('captures the requested pixel size at a fractional screen density', async () => {
+test('captures the requested pixel size at a fractional screen density', async () => {
   jest.spyOn(PixelRatio, 'get').mockReturnValue(2.625);
   // On Android, view-shot takes the size in pixels and returns a file URI.
   captureRef.mockImplementation(async (_, { width, height }) => {

@@ -18,17 +18,17 @@ beforeEach(() => {
   });
 });
 
-it.each([2, 3])('captures the requested pixel size on a %sx screen', async scale => {
+test.each([2, 3])('captures the requested pixel size on a %sx screen', async scale => {
   jest.spyOn(PixelRatio, 'get').mockReturnValue(scale);
   const uri = await createCardCapture().capturePng({}, CARD_SIZE);
   expect(await new File(uri).text()).toBe('1080x1350');
 });
 
-it('returns the file URI of a PNG', async () => {
+test('returns the file URI of a PNG', async () => {
   expect(await createCardCapture().capturePng({}, CARD_SIZE)).toMatch(/^file:\/\/\/.+\.png$/);
 });
 
-it('stores the card with the temporary files', async () => {
+test('stores the card with the temporary files', async () => {
   const uri = await createCardCapture().capturePng({}, CARD_SIZE);
   createFiles().deleteTemporaryFiles();
   expect(new File(uri).exists).toBe(false);

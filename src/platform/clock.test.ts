@@ -7,7 +7,7 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(),
 }));
 
-it.each([
+test.each([
   [1, 0],
   [2, 1],
   [7, 6],
@@ -17,7 +17,7 @@ it.each([
   expect(createClock().getFirstWeekday()).toBe(expected);
 });
 
-it('follows a change of the 24-hour setting', () => {
+test('follows a change of the 24-hour setting', () => {
   const clock = createClock();
   getCalendars.mockReturnValue([{ uses24hourClock: false }]);
   expect(clock.uses24HourClock()).toBe(false);

@@ -19,7 +19,7 @@ jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-view-shot', () => ({}));
 jest.mock('../../modules/proximity', () => ({}));
 
-it('defers a database failure to openDatabase, where the app can show it', () => {
+test('defers a database failure to openDatabase, where the app can show it', () => {
   openDatabaseSync.mockImplementation(() => {
     throw new Error('Unable to open database file');
   });
@@ -27,7 +27,7 @@ it('defers a database failure to openDatabase, where the app can show it', () =>
   expect(services.openDatabase).toThrow('Unable to open database file');
 });
 
-it('runs queries synchronously on emberset.db', () => {
+test('runs queries synchronously on emberset.db', () => {
   const result = { getAllSync: () => [{ answer: 1 }] };
   openDatabaseSync.mockReturnValue({ prepareSync: () => ({ executeSync: () => result }) });
   const database = createServices().openDatabase();
@@ -35,7 +35,7 @@ it('runs queries synchronously on emberset.db', () => {
   expect(database.all(sql`SELECT 1 AS answer`)).toEqual([{ answer: 1 }]);
 });
 
-it('prepares a repeated query once', () => {
+test('prepares a repeated query once', () => {
   const prepareSync = jest.fn(() => ({ executeSync: () => ({}) }));
   openDatabaseSync.mockReturnValue({ prepareSync });
   const database = createServices().openDatabase();
@@ -43,7 +43,7 @@ it('prepares a repeated query once', () => {
   expect(prepareSync).toHaveBeenCalledTimes(1);
 });
 
-it('stores and removes strings', () => {
+test('stores and removes strings', () => {
   const { keyValueStore } = createServices();
   keyValueStore.set('preferences', '{}');
   expect(keyValueStore.getString('preferences')).toBe('{}');
@@ -51,7 +51,7 @@ it('stores and removes strings', () => {
   expect(keyValueStore.getString('preferences')).toBeUndefined();
 });
 
-it('passes the MIME type to the share sheet', async () => {
+test('passes the MIME type to the share sheet', async () => {
   await createServices().sharing.shareFile('file:///cache/card.png', 'image/png');
   expect(shareAsync).toHaveBeenCalledWith('file:///cache/card.png', { mimeType: 'image/png' });
 });

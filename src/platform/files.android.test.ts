@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 
 import { createFiles } from './files';
 
-it('does not move or delete the original that the Android picker returns', async () => {
+test('does not move or delete the original that the Android picker returns', async () => {
   const original = new File(Paths.document, 'backup.json');
   original.write('{}');
   jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: original, canceled: false });

@@ -11,33 +11,33 @@ function stubPicker(text) {
   return pickedCopy;
 }
 
-it('overwrites a temporary file of the same name', async () => {
+test('overwrites a temporary file of the same name', async () => {
   await files.writeTemporaryFile('export.json', '{"name":"Push-ups"}');
   const uri = await files.writeTemporaryFile('export.json', '{"name":"🔥"}');
   expect(await new File(uri).text()).toBe('{"name":"🔥"}');
 });
 
-it('deletes the temporary files', async () => {
+test('deletes the temporary files', async () => {
   const uri = await files.writeTemporaryFile('export.json', '{}');
   files.deleteTemporaryFiles();
   expect(new File(uri).exists).toBe(false);
 });
 
-it('returns the size and the text of the picked file', async () => {
+test('returns the size and the text of the picked file', async () => {
   stubPicker('{"a":1}');
   const pickedFile = await files.pickFile();
   expect(pickedFile.sizeBytes).toBe(7);
   expect(await pickedFile.readText()).toBe('{"a":1}');
 });
 
-it('deletes the copy that the iOS picker made', async () => {
+test('deletes the copy that the iOS picker made', async () => {
   const pickedCopy = stubPicker('{}');
   await files.pickFile();
   files.deleteTemporaryFiles();
   expect(pickedCopy.exists).toBe(false);
 });
 
-it('returns null when the user cancels the picker', async () => {
+test('returns null when the user cancels the picker', async () => {
   jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: null, canceled: true });
   expect(await files.pickFile()).toBeNull();
 });

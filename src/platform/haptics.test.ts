@@ -9,7 +9,7 @@ jest.mock('expo-haptics', () => ({
   selectionAsync: jest.fn(async () => {}),
 }));
 
-it.each([
+test.each([
   ['selection', 'selectionAsync', []],
   ['light', 'impactAsync', ['light']],
   ['heavy', 'impactAsync', ['heavy']],

@@ -7,7 +7,7 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: async tag => mockActiveTags.delete(tag),
 }));
 
-it('keeps the screen on until every activation has ended', () => {
+test('keeps the screen on until every activation has ended', () => {
   const keepAwake = createKeepAwake();
   const deactivateFirst = keepAwake.activate();
   const deactivateSecond = keepAwake.activate();

@@ -28,13 +28,13 @@ beforeEach(() => {
 const openUrl = url => urlListeners.forEach(urlListener => urlListener({ url }));
 
 describe('cold start', () => {
-  it('returns the URL of a widget tap once', async () => {
+  test('returns the URL of a widget tap once', async () => {
     Linking.getInitialURL.mockResolvedValue(TODAY_URL);
     expect(await links.getInitialUrl()).toBe(TODAY_URL);
     expect(await links.getInitialUrl()).toBeNull();
   });
 
-  it('does not repeat a reminder tap whose event follows getInitialUrl', async () => {
+  test('does not repeat a reminder tap whose event follows getInitialUrl', async () => {
     const tap = storeTap({ url: TODAY_URL });
     links.subscribe(listener);
     expect(await links.getInitialUrl()).toBe(TODAY_URL);
@@ -42,7 +42,7 @@ describe('cold start', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 
-  it('does not repeat a reminder tap whose event precedes getInitialUrl', async () => {
+  test('does not repeat a reminder tap whose event precedes getInitialUrl', async () => {
     links.subscribe(listener);
     storeTap({ url: TODAY_URL }).emitEvent();
     expect(listener.mock.calls).toEqual([[TODAY_URL]]);
@@ -51,26 +51,26 @@ describe('cold start', () => {
 });
 
 describe('warm start', () => {
-  it('reports a widget tap', () => {
+  test('reports a widget tap', () => {
     links.subscribe(listener);
     openUrl(TODAY_URL);
     expect(listener.mock.calls).toEqual([[TODAY_URL]]);
   });
 
-  it('reports each reminder tap', () => {
+  test('reports each reminder tap', () => {
     links.subscribe(listener);
     storeTap({ url: TODAY_URL }).emitEvent();
     storeTap({ url: TODAY_URL }).emitEvent();
     expect(listener.mock.calls).toEqual([[TODAY_URL], [TODAY_URL]]);
   });
 
-  it('ignores a tap on the rest alert, which has no URL', () => {
+  test('ignores a tap on the rest alert, which has no URL', () => {
     links.subscribe(listener);
     storeTap(undefined).emitEvent();
     expect(listener).not.toHaveBeenCalled();
   });
 
-  it('reports nothing after unsubscribing', () => {
+  test('reports nothing after unsubscribing', () => {
     const unsubscribe = links.subscribe(listener);
     unsubscribe();
     openUrl(TODAY_URL);

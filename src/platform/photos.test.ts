@@ -11,14 +11,14 @@ const CARD_URI = 'file:///cache/card.png';
 
 beforeEach(() => jest.clearAllMocks());
 
-it('saves an image with write-only permission', async () => {
+test('saves an image with write-only permission', async () => {
   requestPermissionsAsync.mockResolvedValue({ granted: true });
   expect(await createPhotos().saveImage(CARD_URI)).toBe('saved');
   expect(requestPermissionsAsync).toHaveBeenCalledWith(true);
   expect(Asset.create).toHaveBeenCalledWith(CARD_URI);
 });
 
-it('returns "denied" without saving when permission is refused', async () => {
+test('returns "denied" without saving when permission is refused', async () => {
   requestPermissionsAsync.mockResolvedValue({ granted: false });
   expect(await createPhotos().saveImage(CARD_URI)).toBe('denied');
   expect(Asset.create).not.toHaveBeenCalled();

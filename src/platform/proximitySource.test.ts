@@ -6,7 +6,7 @@ jest.mock('../../modules/proximity', () => {
   return { proximityModule: new EventEmitter() };
 });
 
-it('forwards readings with their native timestamps', () => {
+test('forwards readings with their native timestamps', () => {
   const listener = jest.fn();
   const unsubscribe = createProximitySource().subscribe(listener);
   proximityModule.emit('onReading', { isNear: true, at: 1200.5 });
@@ -14,7 +14,7 @@ it('forwards readings with their native timestamps', () => {
   expect(listener.mock.calls).toEqual([[{ isNear: true, at: 1200.5 }]]);
 });
 
-it('removes its listener on unsubscribe, which switches the sensor off', () => {
+test('removes its listener on unsubscribe, which switches the sensor off', () => {
   const unsubscribe = createProximitySource().subscribe(jest.fn());
   expect(proximityModule.listenerCount('onReading')).toBe(1);
   unsubscribe();

@@ -28,8 +28,11 @@ describe.each(['light', 'dark'])('%s palette', theme => {
   });
 
   test.each([
+    ['foreground', 'background'],
+    ['foreground', 'surface'],
     ['foreground', 'inset'],
     ['muted', 'background'],
+    ['muted', 'surface'],
     ['muted', 'inset'],
     ['muted', 'accentTint'],
     ['accentText', 'background'],
@@ -37,6 +40,7 @@ describe.each(['light', 'dark'])('%s palette', theme => {
     ['accentForeground', 'accent'],
     ['highlightForeground', 'highlight'],
     ['danger', 'background'],
+    ['danger', 'accentTint'],
     ['dangerForeground', 'danger'],
   ])('%s text on %s has a contrast of at least 4.5', (textColor, backgroundColor) => {
     expect(getContrast(palette[textColor], palette[backgroundColor])).toBeGreaterThanOrEqual(4.5);

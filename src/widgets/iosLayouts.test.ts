@@ -28,12 +28,12 @@ describe('SessionWidget', () => {
 
   const listBars = tree => findNodes(tree, ({ type }) => type === 'RoundedRectangleView');
 
-  it('shows the next session in the small family', () => {
+  test('shows the next session in the small family', () => {
     const tree = renderWidget(snapshots.climb, 'systemSmall');
     expect(listTexts(tree)).toEqual(['TODAY', 'Push-ups', '43 reps · 7 min']);
   });
 
-  it('adds the week in the medium family', () => {
+  test('adds the week in the medium family', () => {
     const tree = renderWidget(snapshots.climb, 'systemMedium');
     expect(listTexts(tree).slice(3)).toEqual([
       'THIS WEEK',
@@ -43,44 +43,44 @@ describe('SessionWidget', () => {
     ]);
   });
 
-  it('lists the sets and the week on the lock screen', () => {
+  test('lists the sets and the week on the lock screen', () => {
     const tree = renderWidget(snapshots.climb, 'accessoryRectangular');
     expect(listTexts(tree)).toEqual(['Push-ups today', '12 · 10 · 9 · 7 · 5', '0 of 2 this week']);
   });
 
-  it('shows the total on the lock screen when nine sets do not fit on a line', () => {
+  test('shows the total on the lock screen when nine sets do not fit on a line', () => {
     const tree = renderWidget(snapshots.surge, 'accessoryRectangular');
     expect(listTexts(tree)[1]).toBe(snapshots.surge.entries[0].content.summary);
   });
 
-  it('shows the headline in the inline family', () => {
+  test('shows the headline in the inline family', () => {
     expect(listTexts(renderWidget(snapshots.climb, 'accessoryInline'))).toEqual(['Push-ups today']);
   });
 
-  it('scales the bars to the targets', () => {
+  test('scales the bars to the targets', () => {
     const bars = listBars(renderWidget(snapshots.climb, 'systemSmall'));
     expect(bars.map(bar => findModifier(bar, 'frame').height)).toEqual([48, 40, 36, 28, 20]);
   });
 
-  it('dims the three recovery sets of nine', () => {
+  test('dims the three recovery sets of nine', () => {
     const bars = listBars(renderWidget(snapshots.surge, 'systemSmall'));
     const dimmedFlags = bars.map(bar => findModifier(bar, 'opacity').value < 1);
     expect(dimmedFlags).toEqual([false, false, true, false, true, false, false, true, false]);
   });
 
-  it('wraps a 40-character name onto two lines', () => {
+  test('wraps a 40-character name onto two lines', () => {
     const tree = renderWidget(snapshots.surge, 'systemSmall');
     const [name] = findNodes(tree, ({ props }) => props.text === LONGEST_NAME);
     expect(findModifier(name, 'lineLimit').limit).toBe(2);
   });
 
-  it('shows the goal of a test instead of bars', () => {
+  test('shows the goal of a test instead of bars', () => {
     const tree = renderWidget(snapshots.test, 'systemSmall');
     expect(listTexts(tree)).toContain('Test · beat 20');
     expect(listBars(tree)).toEqual([]);
   });
 
-  it('marks a completed day and a test day with symbols as well as colors', () => {
+  test('marks a completed day and a test day with symbols as well as colors', () => {
     const [, week] = findNodes(
       renderWidget(snapshots.test, 'systemMedium'),
       ({ type }) => type === 'VStackView',
@@ -89,7 +89,7 @@ describe('SessionWidget', () => {
     expect(symbols.map(({ props }) => props.systemName)).toEqual(['checkmark', 'flame.fill']);
   });
 
-  it('has a spoken summary', () => {
+  test('has a spoken summary', () => {
     const { label } = findModifier(
       renderWidget(snapshots.climb, 'systemMedium'),
       'accessibilityLabel',
@@ -97,30 +97,30 @@ describe('SessionWidget', () => {
     expect(label).toBe(snapshots.climb.entries[0].content.accessibilityLabel);
   });
 
-  it('draws its own margins and background on iOS 16', () => {
+  test('draws its own margins and background on iOS 16', () => {
     const tree = renderWidget(snapshots.climb, 'systemSmall', {});
     expect(findModifier(tree, 'padding').all).toBe(16);
     expect(findModifier(tree, 'background').style.color).toBe(theme.colors.background);
   });
 
   describe.each(FAMILIES)('%s', widgetFamily => {
-    it('shows "No session planned" for the empty snapshot', () => {
+    test('shows "No session planned" for the empty snapshot', () => {
       expect(listTexts(renderWidget(snapshots.empty, widgetFamily))).toEqual([
         'No session planned',
       ]);
     });
 
-    it('invites the user to open the app before the first snapshot', () => {
+    test('invites the user to open the app before the first snapshot', () => {
       const tree = renderLayout(SessionWidget, {}, { ...IOS_17_ENVIRONMENT, widgetFamily });
       expect(listTexts(tree)).toEqual(['Open Emberset']);
     });
 
-    it('opens Today on the activity', () => {
+    test('opens Today on the activity', () => {
       const tree = renderWidget(snapshots.climb, widgetFamily);
       expect(findModifier(tree, 'widgetURL').url).toBe(snapshots.climb.entries[0].content.url);
     });
 
-    it('sets the container background that iOS 17 requires', () => {
+    test('sets the container background that iOS 17 requires', () => {
       const tree = renderWidget(snapshots.climb, widgetFamily);
       expect(findModifier(tree, 'containerBackground').container).toBe('widget');
     });
@@ -133,12 +133,12 @@ describe('RestActivity', () => {
 
   const listTimers = tree => findNodes(tree, node => node.props.timerInterval);
 
-  it.each(['banner', 'expandedBottom'])('names the rest and the next set in %s', region => {
+  test.each(['banner', 'expandedBottom'])('names the rest and the next set in %s', region => {
     const layout = renderLayout(RestActivity, props, { isStale: false });
     expect(listTexts(layout[region])).toEqual([label.title, label.body]);
   });
 
-  it.each(['banner', 'bannerSmall', 'compactTrailing', 'minimal', 'expandedTrailing'])(
+  test.each(['banner', 'bannerSmall', 'compactTrailing', 'minimal', 'expandedTrailing'])(
     'counts down to the deadline in %s',
     region => {
       const [timer] = listTimers(renderLayout(RestActivity, props, { isStale: false })[region]);
@@ -149,12 +149,12 @@ describe('RestActivity', () => {
     },
   );
 
-  it('says that the rest is over once it is stale', () => {
+  test('says that the rest is over once it is stale', () => {
     const layout = renderLayout(RestActivity, props, { isStale: true });
     expect(listTexts(layout.banner)).toEqual([label.endTitle, label.body]);
   });
 
-  it('shows no timer once it is stale', () => {
+  test('shows no timer once it is stale', () => {
     const layout = renderLayout(RestActivity, props, { isStale: true });
     expect(Object.values(layout).flatMap(listTimers)).toEqual([]);
   });

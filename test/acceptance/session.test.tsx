@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { advanceTime, chooseOption, launchApp, pressButton, typeText } from '../support/app';
+import {
+  advanceTime,
+  chooseOption,
+  INCLUDE_HIDDEN,
+  launchApp,
+  pressButton,
+  typeText,
+} from '../support/app';
 import { createPhone, selectRows } from '../support/phone';
 import {
   completeSets,
@@ -15,8 +22,6 @@ import {
 } from '../support/runner';
 import { dragDial } from '../support/dial';
 import { PLANK, setUpActivity } from '../support/training';
-
-const DECORATIVE = { includeHiddenElements: true };
 
 test('check 1: a new CLIMB activity at baseline 20 plans 12, 10, 9, 7, 5 with 60 s rests', async () => {
   await launchApp(await createPhone());
@@ -57,8 +62,8 @@ test('check 3: 8 reps on a last set of 5 show the fire at full intensity and rec
 
   await tapReps(8);
 
-  expect(screen.getByTestId('fire-flames', DECORATIVE)).toBeOnTheScreen();
-  expect(screen.getByTestId('fire-glow', DECORATIVE)).toHaveStyle({ opacity: 1 });
+  expect(screen.getByTestId('fire-flames', INCLUDE_HIDDEN)).toBeOnTheScreen();
+  expect(screen.getByTestId('fire-glow', INCLUDE_HIDDEN)).toHaveStyle({ opacity: 1 });
   await finishSet();
   expect(selectRows(phone, 'select actual from set_results where set_order = 4')).toEqual([
     { actual: 8 },
@@ -102,7 +107,7 @@ test('check 11: with reduced motion, passing the goal shows a static glow and is
 
   await tapReps(8);
 
-  expect(screen.getByTestId('fire-glow', DECORATIVE)).toBeOnTheScreen();
-  expect(screen.queryByTestId('fire-flames', DECORATIVE)).not.toBeOnTheScreen();
+  expect(screen.getByTestId('fire-glow', INCLUDE_HIDDEN)).toBeOnTheScreen();
+  expect(screen.queryByTestId('fire-flames', INCLUDE_HIDDEN)).not.toBeOnTheScreen();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Past goal by 3');
 });

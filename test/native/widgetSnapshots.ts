@@ -1,13 +1,12 @@
-import { startRuntime } from '@/application/startRuntime';
 import { buildWidgetSnapshot } from '@/application/widgetSnapshot';
 
-import { createPhone } from '../support/phone';
+import { startPhone } from '../support/phone';
 import { addActivity, completeBlock, PLANK, PUSH_UPS } from '../support/training';
 
 export const LONGEST_NAME = 'Single-leg Romanian deadlift hold (left)';
 
 async function buildSnapshot(prepareData) {
-  const runtime = await startRuntime((await createPhone()).services);
+  const { runtime } = await startPhone();
   prepareData(runtime);
   jest.useRealTimers();
   return buildWidgetSnapshot(runtime.readModelStore.getState());

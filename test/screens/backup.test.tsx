@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, getTab, launchApp, openTab, pressButton, toggleSwitch } from '../support/app';
-import { createPickedFile, dumpTables, editExport, VERSION_1_EXPORT } from '../support/backup';
-import { createPhone, failWrites } from '../support/phone';
+import { createPickedFile, editExport, VERSION_1_EXPORT } from '../support/backup';
+import { createPhone, dumpTables, failWrites } from '../support/phone';
+import { openSettings } from '../support/settingsScreen';
 import {
   addActivity,
   completeBlock,
@@ -18,13 +19,6 @@ const PAINT_MS = 100;
 async function pressAndWait(name) {
   await pressButton(name);
   await advanceTime(PAINT_MS);
-}
-
-async function openSettings() {
-  const { phone } = await setUpActivity();
-  await launchApp(phone);
-  await openTab('Settings');
-  return phone;
 }
 
 async function pickFile(phone, file) {
@@ -143,14 +137,20 @@ describe('restore', () => {
     expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
   });
 
-  test('shows a busy state before it writes, and a summary after', async () => {
+  test('shows a busy state before it writes', async () => {
     const phone = await openSettings();
     await pickFile(phone, createPickedFile(VERSION_1_EXPORT));
 
     await pressButton('Replace and restore');
+
     expect(screen.getByText('Restoring…')).toBeOnTheScreen();
     expect(dumpTables(phone).sessions).toEqual([]);
-    await advanceTime(PAINT_MS);
+  });
+
+  test('shows a summary after it has written', async () => {
+    await pickFile(await openSettings(), createPickedFile(VERSION_1_EXPORT));
+
+    await pressAndWait('Replace and restore');
 
     expect(screen.getByText('Restored 3 activities and 10 sessions')).toBeOnTheScreen();
   });

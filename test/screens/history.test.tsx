@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { deleteSessionRow } from '@/data/sessions';
+
 import { chooseOption, launchApp, lockPhone, openTab, pressButton } from '../support/app';
-import { launchHistory, listSessionRows } from '../support/history';
+import { launchHistory, listSessionRows, openRecordedSession } from '../support/history';
 import { failWrites } from '../support/phone';
 import {
   completeSets,
@@ -162,16 +164,8 @@ describe('the session list', () => {
 });
 
 describe('the session detail', () => {
-  async function openSession(options) {
-    const { phone, runtime, activityId } = await setUpActivity();
-    performSession(runtime, activityId, options);
-    await launchHistory(phone);
-    await pressButton(/^Wednesday 13 January/);
-    return phone;
-  }
-
   test('shows the rating, the duration and each set with its goal and rest', async () => {
-    await openSession({ rating: 'easy', actuals: [12, 11, 9, 7, 5] });
+    await openRecordedSession({ rating: 'easy', actuals: [12, 11, 9, 7, 5] });
 
     expect(screen.getByText('Felt easy')).toBeOnTheScreen();
     expect(screen.getByText('5:50')).toBeOnTheScreen();
@@ -180,24 +174,42 @@ describe('the session detail', () => {
   });
 
   test('marks the sets that were not done', async () => {
-    await openSession({ actuals: [12, 10] });
+    await openRecordedSession({ actuals: [12, 10] });
 
     expect(screen.getAllByText('Not done')).toHaveLength(3);
   });
 
-  test('says that the plan is not rewound, and deletes nothing on cancel', async () => {
-    await openSession();
+  test('says before a deletion that the plan is not rewound', async () => {
+    await openRecordedSession();
 
     await pressButton('Delete session');
+
     expect(screen.getByText(/Your plan and baseline are not rewound/)).toBeOnTheScreen();
+  });
+
+  test('deletes nothing on cancel', async () => {
+    await openRecordedSession();
+
+    await pressButton('Delete session');
     await pressButton('Cancel');
     await pressButton('Back');
 
     expect(listSessionRows()).toHaveLength(1);
   });
 
+  test('says that the session is gone when its row no longer exists', async () => {
+    const { phone, runtime, activityId } = await setUpActivity();
+    const sessionId = performSession(runtime, activityId);
+    await launchHistory(phone);
+    deleteSessionRow(runtime.database, sessionId);
+
+    await pressButton(/^Wednesday 13 January/);
+
+    expect(screen.getByText('This session is gone')).toBeOnTheScreen();
+  });
+
   test('offers a retry when the deletion fails', async () => {
-    const phone = await openSession();
+    const phone = await openRecordedSession();
     const allowWrites = failWrites(phone);
     await deleteOpenSession();
     allowWrites();

@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import * as sessionQueries from '@/data/sessions';
 
-import { advanceTime, chooseOption, openTab, pressButton } from '../support/app';
+import { advanceTime, chooseOption, INCLUDE_HIDDEN, openTab, pressButton } from '../support/app';
 import { getDayLabel, launchPlan, openDay, setUpPlan } from '../support/planScreen';
 import { getPlannedSets } from '../support/runner';
 import { TIME_ZONES } from '../support/schedules';
@@ -19,6 +19,8 @@ import {
 
 const listDayLabels = () =>
   screen.getAllByRole('button', { name: /^\w+day \d/ }).map(day => day.props.accessibilityLabel);
+
+const findIndexes = (days, isMatch) => days.flatMap((day, index) => (isMatch(day) ? index : []));
 
 async function swipeMonth(translationX) {
   await act(async () =>
@@ -100,14 +102,14 @@ describe('the month', () => {
 });
 
 describe.each([
-  [6, 'Saturday', 'SSMTWTF', 2],
-  [0, 'Sunday', 'SMTWTFS', 2],
-  [1, 'Monday', 'MTWTFSS', 1],
-])('with first weekday %i', (firstWeekday, weekdayName, initials, doneCount) => {
+  [6, 'Saturday', 'SSMTWTF', [1, 2]],
+  [0, 'Sunday', 'SMTWTFS', [0, 1]],
+  [1, 'Monday', 'MTWTFSS', [0]],
+])('with first weekday %i', (firstWeekday, weekdayName, initials, doneIndexes) => {
   test(`the grid and the toggles start on ${weekdayName}`, async () => {
     await setUpPlan({ firstWeekday });
 
-    const headers = screen.getAllByText(/^[MTWFS]$/, { includeHiddenElements: true }).slice(-7);
+    const headers = screen.getAllByText(/^[MTWFS]$/, INCLUDE_HIDDEN).slice(-7);
     expect(headers.map(header => header.props.children).join('')).toBe(initials);
     expect(screen.getAllByRole('switch')[0]).toHaveAccessibleName(weekdayName);
   });
@@ -125,9 +127,13 @@ describe.each([
       'Monday 11 January, today, done, 44 reps',
     ]);
     await openTab('Today');
-    expect(screen.getByText(new RegExp(`^${doneCount} done`))).toBeOnTheScreen();
+    expect(screen.getByText(new RegExp(`^${doneIndexes.length} done`))).toBeOnTheScreen();
+    const stripDays = screen.getAllByRole('img', { name: /^\w+day \d+ January/ });
+    expect(findIndexes(stripDays, day => day.props['aria-label'].includes('done'))).toEqual(
+      doneIndexes,
+    );
     const { week } = phone.device.getState().widgetSnapshot.entries[0].content;
-    expect(week.filter(day => day.status === 'done')).toHaveLength(doneCount);
+    expect(findIndexes(week, day => day.status === 'done')).toEqual(doneIndexes);
   });
 });
 
@@ -192,6 +198,19 @@ describe('the sheet of a day', () => {
     await openDay('13 January');
     await pressButton('Session 1, Done · 43 reps · Good');
 
+    expect(screen.getByRole('button', { name: 'Delete session' })).toBeOnTheScreen();
+  });
+
+  test('opens the details of a session on a past day', async () => {
+    const { phone, runtime, activityId } = await setUpActivity();
+    performSession(runtime, activityId);
+    setTime(runtime, '2027-01-20T09:00');
+    await launchPlan(phone);
+
+    await openDay('13 January');
+    await pressButton('Session 1, Done · 43 reps · Good');
+
+    expect(screen.getByRole('heading', { name: /Session 1 of 6/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Delete session' })).toBeOnTheScreen();
   });
 

@@ -178,13 +178,22 @@ describe('a break', () => {
     expect(screen.getByRole('radio', { name: 'Wednesday 13 January' })).toBeDisabled();
   });
 
-  test('shows on Today, which can end it', async () => {
+  test('shows on Today', async () => {
     await setUpPlan();
     await pressButton(/^Take a break/);
     await pressButton('Pause until Wed 20 Jan');
 
     await openTab('Today');
+
     expect(screen.getByText('On a break until Wed 20 Jan')).toBeOnTheScreen();
+  });
+
+  test('ends from Today', async () => {
+    await setUpPlan();
+    await pressButton(/^Take a break/);
+    await pressButton(/^Pause until/);
+    await openTab('Today');
+
     await pressButton('End break');
     await openTab('Plan');
 

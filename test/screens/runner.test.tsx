@@ -275,9 +275,7 @@ describe('leaving', () => {
 });
 
 test('a set that could not be written is kept and saved by the retry', async () => {
-  const { phone } = await setUpActivity();
-  await launchApp(phone);
-  await startFirstSet();
+  const phone = await openFirstSet();
   const allowWrites = failWrites(phone);
   await finishSet();
   allowWrites();

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import {
   chooseOption,
+  INCLUDE_HIDDEN,
   killApp,
   launchApp,
   openTab,
@@ -10,16 +11,7 @@ import {
   toggleSwitch,
 } from '../support/app';
 import { completeSets, finishSet, getPlannedSets, startFirstSet, tapReps } from '../support/runner';
-import { setUpActivity } from '../support/training';
-
-const DECORATIVE = { includeHiddenElements: true };
-
-async function openSettings() {
-  const { phone } = await setUpActivity();
-  await launchApp(phone);
-  await openTab('Settings');
-  return phone;
-}
+import { openSettings } from '../support/settingsScreen';
 
 async function startSetAfterToggling(switchName) {
   const phone = await openSettings();
@@ -55,8 +47,8 @@ test('with Reduce motion on, passing the goal shows a glow without flames', asyn
 
   await tapReps(8);
 
-  expect(screen.getByTestId('fire-glow', DECORATIVE)).toBeOnTheScreen();
-  expect(screen.queryByTestId('fire-flames', DECORATIVE)).not.toBeOnTheScreen();
+  expect(screen.getByTestId('fire-glow', INCLUDE_HIDDEN)).toBeOnTheScreen();
+  expect(screen.queryByTestId('fire-flames', INCLUDE_HIDDEN)).not.toBeOnTheScreen();
 });
 
 test('Reduce motion says when the system setting is on', async () => {

@@ -1,26 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { chooseOption, launchApp, pressButton } from '../support/app';
-import { launchHistory } from '../support/history';
+import { chooseOption, INCLUDE_HIDDEN, launchApp, pressButton } from '../support/app';
+import { openRecordedSession } from '../support/history';
 import { runToFinish, submitNumber } from '../support/runner';
-import { performSession, setUpActivity } from '../support/training';
+import { setUpActivity } from '../support/training';
 
-const HIDDEN = { includeHiddenElements: true };
-
-const getCard = () => screen.getByTestId('share-card', HIDDEN);
-
-async function openRecordedSession(actuals = undefined) {
-  const { phone, runtime, activityId } = await setUpActivity();
-  performSession(runtime, activityId, { actuals });
-  await launchHistory(phone);
-  await pressButton(/^Wednesday 13 January/);
-  return phone;
-}
+const getCard = () => screen.getByTestId('share-card', INCLUDE_HIDDEN);
 
 test('the card shows the date, the name, the total and every set', async () => {
-  await openRecordedSession([12, 10, 9, 7, 8]);
+  await openRecordedSession({ actuals: [12, 10, 9, 7, 8] });
 
-  const texts = within(getCard()).getAllByText(/./, HIDDEN);
+  const texts = within(getCard()).getAllByText(/./, INCLUDE_HIDDEN);
 
   expect(texts.map(text => String(text.props.children))).toEqual([
     '13 January 2027 · Climb · Felt good',
@@ -34,12 +24,18 @@ test('the card shows the date, the name, the total and every set', async () => {
   ]);
 });
 
-test('the card is hidden from screen readers and ignores the system text size', async () => {
+test('the card is hidden from screen readers', async () => {
   await openRecordedSession();
 
-  const texts = within(getCard()).getAllByText(/./, HIDDEN);
-
+  expect(getCard()).toBeOnTheScreen();
   expect(screen.queryByTestId('share-card')).not.toBeOnTheScreen();
+});
+
+test('the card ignores the system text size', async () => {
+  await openRecordedSession();
+
+  const texts = within(getCard()).getAllByText(/./, INCLUDE_HIDDEN);
+
   expect(new Set(texts.map(text => text.props.allowFontScaling))).toEqual(new Set([false]));
 });
 

@@ -7,6 +7,9 @@ import { dropTimers } from './phone';
 
 // These drive the rendered app as a user would: by role and label.
 
+/** Makes a query match elements that are hidden from screen readers too. */
+export const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
 let appStateListeners = new Set();
 
 /** Runs the timers that fall due, and the promises that they start. */

@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTime, chooseOption, launchApp, openTab } from './app';
+import { advanceTime, chooseOption, launchApp, openTab, pressButton } from './app';
+import { performSession, setUpActivity } from './training';
 
 export const CHART_WIDTH = 300;
 
@@ -14,6 +15,15 @@ export async function launchHistory(phone) {
 export async function launchStatistics(phone) {
   await launchHistory(phone);
   await chooseOption('Stats');
+}
+
+/** Performs one session and opens its detail from History. `options` go to `performSession`. */
+export async function openRecordedSession(options = {}) {
+  const { phone, runtime, activityId } = await setUpActivity();
+  performSession(runtime, activityId, options);
+  await launchHistory(phone);
+  await pressButton(/^Wednesday 13 January/);
+  return phone;
 }
 
 const listLabels = elements => elements.map(element => element.props['aria-label']);

@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js';
 
+import { startRuntime } from '@/application/startRuntime';
+
 import { createDeviceServices } from '../../dev/standIns/deviceServices';
 import { createDeviceStore } from '../../dev/standIns/deviceState';
 import { createMemoryKeyValueStore } from '../../dev/standIns/memoryKeyValueStore';
@@ -100,6 +102,12 @@ export async function createPhone({
   return phone;
 }
 
+/** A phone with a started runtime. `phoneOptions` go to `createPhone`. */
+export async function startPhone(phoneOptions = {}) {
+  const phone = await createPhone(phoneOptions);
+  return { phone, runtime: await startRuntime(phone.services) };
+}
+
 /** Makes every write fail until the returned function is called, and silences the logged warnings. */
 export function failWrites(phone) {
   const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
@@ -115,6 +123,17 @@ export function selectRows(phone, query) {
   const [result] = phone.sqlite.exec(query);
   return (result?.values ?? []).map(row =>
     Object.fromEntries(result.columns.map((column, index) => [column, row[index]])),
+  );
+}
+
+/** The rows of every table of the app, by table name. */
+export function dumpTables(phone) {
+  const tables = selectRows(
+    phone,
+    "select name from sqlite_master where type = 'table' and name not like '%drizzle%'",
+  );
+  return Object.fromEntries(
+    tables.map(({ name }) => [name, selectRows(phone, `select * from ${name} order by 1, 2`)]),
   );
 }
 

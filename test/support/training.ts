@@ -6,10 +6,9 @@ import {
   commitCompletedSession,
   startSession,
 } from '@/application/sessionLifecycle';
-import { startRuntime } from '@/application/startRuntime';
 import { findActiveSession } from '@/data/activeSession';
 
-import { createPhone } from './phone';
+import { startPhone } from './phone';
 
 // These prepare a phone's data through the app's operations, without rendering.
 
@@ -36,8 +35,7 @@ export function addActivity(runtime, { baseline, ...draft }) {
 
 /** A phone with one activity and a started runtime. `phoneOptions` go to `createPhone`. */
 export async function setUpActivity(activity = PUSH_UPS, phoneOptions = {}) {
-  const phone = await createPhone(phoneOptions);
-  const runtime = await startRuntime(phone.services);
+  const { phone, runtime } = await startPhone(phoneOptions);
   return { phone, runtime, activityId: addActivity(runtime, activity) };
 }
 

@@ -2,14 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { findActiveSession } from '@/data/activeSession';
 
-import {
-  dumpTables,
-  exportText,
-  restoreText,
-  startPhone,
-  VERSION_1_EXPORT,
-} from '../../../test/support/backup';
-import { createPhone, selectRows } from '../../../test/support/phone';
+import { exportText, restoreText, VERSION_1_EXPORT } from '../../../test/support/backup';
+import { createPhone, dumpTables, selectRows, startPhone } from '../../../test/support/phone';
 
 // The fixtures were written by version 1.0.0 from the same data. Never regenerate them.
 

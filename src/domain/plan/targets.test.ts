@@ -14,7 +14,7 @@ const listTargets = input =>
   buildSetTargets({ ...STANDARD_INPUT, ...input }).map(set => set.target);
 const listRests = input => buildSetTargets({ ...STANDARD_INPUT, ...input }).map(set => set.restSec);
 
-const anyInput = fc.record({
+const inputArbitrary = fc.record({
   method: fc.constantFrom('CLIMB', 'SURGE'),
   unit: fc.constantFrom('reps', 'seconds'),
   baseline: fc.integer({ min: 1, max: 900 }),
@@ -48,7 +48,7 @@ test.each([
 
 test('every target is a whole number that a result can reach', () => {
   fc.assert(
-    fc.property(anyInput, input =>
+    fc.property(inputArbitrary, input =>
       listTargets(input).every(target => Number.isInteger(target) && target >= 1 && target <= 999),
     ),
   );
@@ -56,7 +56,7 @@ test('every target is a whole number that a result can reach', () => {
 
 test('every rest is a positive multiple of 5 s within the range of the dial', () => {
   fc.assert(
-    fc.property(anyInput, input =>
+    fc.property(inputArbitrary, input =>
       listRests(input).every(restSec => restSec % 5 === 0 && restSec >= 5 && restSec <= 300),
     ),
   );
@@ -64,7 +64,7 @@ test('every rest is a positive multiple of 5 s within the range of the dial', ()
 
 test('CLIMB targets never rise within a session', () => {
   fc.assert(
-    fc.property(anyInput, input => {
+    fc.property(inputArbitrary, input => {
       const targets = listTargets({ ...input, method: 'CLIMB' });
       expect(targets).toEqual(targets.toSorted((first, second) => second - first));
     }),
@@ -73,7 +73,7 @@ test('CLIMB targets never rise within a session', () => {
 
 test('the sixth SURGE set is the peak', () => {
   fc.assert(
-    fc.property(anyInput, input => {
+    fc.property(inputArbitrary, input => {
       const targets = listTargets({ ...input, method: 'SURGE' });
       expect(targets[5]).toBe(Math.max(...targets));
     }),
@@ -82,7 +82,7 @@ test('the sixth SURGE set is the peak', () => {
 
 test('a higher load never lowers a target', () => {
   fc.assert(
-    fc.property(anyInput, input => {
+    fc.property(inputArbitrary, input => {
       const raisedTargets = listTargets({ ...input, factorPercent: input.factorPercent + 1 });
       return listTargets(input).every((target, index) => target <= raisedTargets[index]);
     }),

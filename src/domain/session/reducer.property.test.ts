@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildSessionState, runSteps } from '../../../test/support/sessionState';
 import { getRemainingSec, getTickDelayMs } from './state';
 
-const anyAction = fc.oneof(
+const actionArbitrary = fc.oneof(
   {
     weight: 12,
     arbitrary: fc.record({
@@ -29,11 +29,11 @@ const anyAction = fc.oneof(
   fc.record({ type: fc.constant('rate'), rating: fc.constantFrom('easy', 'good', 'hard') }),
 );
 
-const anyStep = fc
-  .tuple(anyAction, fc.oneof(fc.nat(1500), fc.nat(90_000), fc.nat(2_000_000)))
+const stepArbitrary = fc
+  .tuple(actionArbitrary, fc.oneof(fc.nat(1500), fc.nat(90_000), fc.nat(2_000_000)))
   .map(([action, afterMs]) => ({ ...action, afterMs }));
 
-const anyInitialState = fc
+const initialStateArbitrary = fc
   .record({
     kind: fc.constantFrom('train', 'train', 'test', 'max'),
     unit: fc.constantFrom('reps', 'seconds'),
@@ -45,8 +45,8 @@ const anyInitialState = fc
 function checkTransitions(assertTransition) {
   fc.assert(
     fc.property(
-      anyInitialState,
-      fc.array(anyStep, { maxLength: 120, size: 'max' }),
+      initialStateArbitrary,
+      fc.array(stepArbitrary, { maxLength: 120, size: 'max' }),
       (initialState, steps) => {
         let previous = initialState;
         for (const step of steps) {

@@ -5,7 +5,7 @@ jest.mock('expo-notifications', () =>
   jest.requireActual('../../../test/native/fakeExpoNotifications'),
 );
 
-it.each([
+test.each([
   ['iOS before the prompt', 'undetermined', 'undetermined', false, true],
   ['iOS after a refusal', 'denied', 'denied', false, false],
   ['either platform after consent', 'granted', 'granted', true, true],
@@ -16,7 +16,7 @@ it.each([
   expect(await getPermission()).toBe(expected);
 });
 
-it('reports a refused prompt as "denied" although Android allows a second prompt', async () => {
+test('reports a refused prompt as "denied" although Android allows a second prompt', async () => {
   notificationCenter.permission = { status: 'denied', granted: false, canAskAgain: true };
   expect(await requestPermission()).toBe('denied');
 });

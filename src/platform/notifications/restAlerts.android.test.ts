@@ -31,13 +31,13 @@ beforeEach(async () => {
   await restAlerts.scheduleRestEnd(endsAt, LABEL);
 });
 
-it('shows the countdown with the label and the deadline', () => {
+test('shows the countdown with the label and the deadline', () => {
   expect(restCountdownModule.showCountdown).toHaveBeenLastCalledWith(
     expect.objectContaining({ title: LABEL.title, body: LABEL.body, endsAt }),
   );
 });
 
-it('posts the countdown on a soundless channel that the lock screen shows', () => {
+test('posts the countdown on a soundless channel that the lock screen shows', () => {
   const [{ channelId }] = restCountdownModule.showCountdown.mock.lastCall;
   expect(notificationCenter.channels.get(channelId)).toMatchObject({
     name: 'Rest countdown',
@@ -47,7 +47,7 @@ it('posts the countdown on a soundless channel that the lock screen shows', () =
   });
 });
 
-it('posts the alert on a high-importance channel', () => {
+test('posts the alert on a high-importance channel', () => {
   const [{ trigger }] = listPendingRequests();
   expect(notificationCenter.channels.get(trigger.channelId)).toMatchObject({
     name: 'End of rest',
@@ -55,19 +55,19 @@ it('posts the alert on a high-importance channel', () => {
   });
 });
 
-it('posts reminders on their own channel', async () => {
+test('posts reminders on their own channel', async () => {
   await restAlerts.replaceReminders([{ at: endsAt, title: 'Push-ups', body: '', url: '' }]);
   const { trigger } = listPendingRequests().at(-1);
   expect(notificationCenter.channels.get(trigger.channelId).name).toBe('Training reminders');
 });
 
-it('hides the countdown when the rest is canceled', async () => {
+test('hides the countdown when the rest is canceled', async () => {
   restCountdownModule.hideCountdown.mockClear();
   await restAlerts.cancelRest();
   expect(restCountdownModule.hideCountdown).toHaveBeenCalledTimes(1);
 });
 
-it('reports the current exact-alarm permission', () => {
+test('reports the current exact-alarm permission', () => {
   restCountdownModule.canScheduleExactAlarms.mockReturnValueOnce(false).mockReturnValueOnce(true);
   expect(restAlerts.canScheduleExactAlarms()).toBe(false);
   expect(restAlerts.canScheduleExactAlarms()).toBe(true);

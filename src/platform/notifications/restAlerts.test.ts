@@ -41,7 +41,7 @@ afterEach(() => {
 });
 
 describe('scheduleRestEnd', () => {
-  it('schedules an alert with sound for the deadline', async () => {
+  test('schedules an alert with sound for the deadline', async () => {
     expect(await restAlerts.scheduleRestEnd(NOW + 60_000, LABEL)).toBe('scheduled');
     expect(listPendingRequests()).toMatchObject([
       {
@@ -51,7 +51,7 @@ describe('scheduleRestEnd', () => {
     ]);
   });
 
-  it('starts a live activity that becomes stale at the deadline', async () => {
+  test('starts a live activity that becomes stale at the deadline', async () => {
     await restAlerts.scheduleRestEnd(NOW + 60_000, LABEL);
     expect(widgetCenter.activities).toMatchObject([
       {
@@ -61,26 +61,26 @@ describe('scheduleRestEnd', () => {
     ]);
   });
 
-  it('does not deliver the alert before a fractional deadline', async () => {
+  test('does not deliver the alert before a fractional deadline', async () => {
     await restAlerts.scheduleRestEnd(NOW + 400, LABEL);
     expect(listDeliveryTimes()).toEqual([NOW + 1000]);
   });
 
-  it('replaces the previous rest', async () => {
+  test('replaces the previous rest', async () => {
     await restAlerts.scheduleRestEnd(NOW + 60_000, LABEL);
     await restAlerts.scheduleRestEnd(NOW + 20_000, LABEL);
     expect(listDeliveryTimes()).toEqual([NOW + 20_000]);
     expect(listActivityDeadlines()).toEqual([NOW + 20_000]);
   });
 
-  it('schedules the alert when the live activity fails to start', async () => {
+  test('schedules the alert when the live activity fails to start', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     widgetCenter.areActivitiesEnabled = false;
     expect(await restAlerts.scheduleRestEnd(NOW + 60_000, LABEL)).toBe('scheduled');
     expect(listDeliveryTimes()).toEqual([NOW + 60_000]);
   });
 
-  it('returns "denied" without a prompt, an alert or a countdown', async () => {
+  test('returns "denied" without a prompt, an alert or a countdown', async () => {
     notificationCenter.permission = { status: 'undetermined', granted: false, canAskAgain: true };
     expect(await restAlerts.scheduleRestEnd(NOW + 60_000, LABEL)).toBe('denied');
     expect(notificationCenter.promptCount).toBe(0);
@@ -92,7 +92,7 @@ describe('scheduleRestEnd', () => {
 describe('updateRest', () => {
   beforeEach(() => restAlerts.scheduleRestEnd(NOW + 60_000, LABEL));
 
-  it('moves the alert, the countdown and its stale date', async () => {
+  test('moves the alert, the countdown and its stale date', async () => {
     await restAlerts.updateRest(75);
     expect(listDeliveryTimes()).toEqual([NOW + 75_000]);
     expect(widgetCenter.activities).toMatchObject([
@@ -100,27 +100,27 @@ describe('updateRest', () => {
     ]);
   });
 
-  it('measures remainingSec from the call, not from when the queue runs it', async () => {
+  test('measures remainingSec from the call, not from when the queue runs it', async () => {
     const update = restAlerts.updateRest(30);
     jest.setSystemTime(NOW + 2000);
     await update;
     expect(listDeliveryTimes()).toEqual([NOW + 30_000]);
   });
 
-  it('applies only the last update of a burst', async () => {
+  test('applies only the last update of a burst', async () => {
     notificationCenter.scheduleCount = 0;
     await Promise.all([65, 70, 75, 80].map(remainingSec => restAlerts.updateRest(remainingSec)));
     expect(notificationCenter.scheduleCount).toBe(1);
     expect(listDeliveryTimes()).toEqual([NOW + 80_000]);
   });
 
-  it('removes the alert and the countdown at 0 seconds', async () => {
+  test('removes the alert and the countdown at 0 seconds', async () => {
     await restAlerts.updateRest(0);
     expect(listDeliveryTimes()).toEqual([]);
     expect(listActivityDeadlines()).toEqual([]);
   });
 
-  it('does nothing after cancelRest', async () => {
+  test('does nothing after cancelRest', async () => {
     await restAlerts.cancelRest();
     await restAlerts.updateRest(30);
     expect(listDeliveryTimes()).toEqual([]);
@@ -128,7 +128,7 @@ describe('updateRest', () => {
 });
 
 describe('cancelRest', () => {
-  it('takes effect after earlier calls that were not awaited', async () => {
+  test('takes effect after earlier calls that were not awaited', async () => {
     await Promise.all([
       restAlerts.scheduleRestEnd(NOW + 60_000, LABEL),
       restAlerts.updateRest(90),
@@ -138,26 +138,26 @@ describe('cancelRest', () => {
     expect(listActivityDeadlines()).toEqual([]);
   });
 
-  it('does not cancel a rest that is scheduled after it', async () => {
+  test('does not cancel a rest that is scheduled after it', async () => {
     await Promise.all([restAlerts.cancelRest(), restAlerts.scheduleRestEnd(NOW + 60_000, LABEL)]);
     expect(listDeliveryTimes()).toEqual([NOW + 60_000]);
   });
 
-  it('removes what a killed process left', async () => {
+  test('removes what a killed process left', async () => {
     await restAlerts.scheduleRestEnd(NOW + 60_000, LABEL);
     await createRestAlerts(createNotificationPlatform()).cancelRest();
     expect(listDeliveryTimes()).toEqual([]);
     expect(listActivityDeadlines()).toEqual([]);
   });
 
-  it('dismisses a delivered alert', async () => {
+  test('dismisses a delivered alert', async () => {
     await restAlerts.scheduleRestEnd(NOW + 60_000, LABEL);
     deliverPendingRequests();
     await restAlerts.cancelRest();
     expect(notificationCenter.deliveredRequests.size).toBe(0);
   });
 
-  it('removes the alert when the live activity fails to end', async () => {
+  test('removes the alert when the live activity fails to end', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     await restAlerts.scheduleRestEnd(NOW + 60_000, LABEL);
     widgetCenter.activities[0].end = () => Promise.reject(new Error('Activity not found'));
@@ -165,7 +165,7 @@ describe('cancelRest', () => {
     expect(listDeliveryTimes()).toEqual([]);
   });
 
-  it('keeps the reminders', async () => {
+  test('keeps the reminders', async () => {
     await restAlerts.replaceReminders([REMINDER]);
     await restAlerts.cancelRest();
     expect(listDeliveryTimes()).toEqual([REMINDER.at]);
@@ -173,26 +173,26 @@ describe('cancelRest', () => {
 });
 
 describe('replaceReminders', () => {
-  it('schedules a reminder with its deep link', async () => {
+  test('schedules a reminder with its deep link', async () => {
     await restAlerts.replaceReminders([REMINDER]);
     expect(listPendingRequests()).toMatchObject([
       { deliveryTime: REMINDER.at, content: { title: 'Push-ups', data: { url: REMINDER.url } } },
     ]);
   });
 
-  it('removes the previous reminders and keeps the rest alert', async () => {
+  test('removes the previous reminders and keeps the rest alert', async () => {
     await restAlerts.replaceReminders([REMINDER]);
     await restAlerts.scheduleRestEnd(NOW + 60_000, LABEL);
     await restAlerts.replaceReminders([{ ...REMINDER, at: NOW + 7_200_000 }]);
     expect(listDeliveryTimes()).toEqual([NOW + 60_000, NOW + 7_200_000]);
   });
 
-  it('skips a reminder in the past', async () => {
+  test('skips a reminder in the past', async () => {
     await restAlerts.replaceReminders([{ ...REMINDER, at: NOW - 60_000 }, REMINDER]);
     expect(listDeliveryTimes()).toEqual([REMINDER.at]);
   });
 
-  it('schedules nothing without permission', async () => {
+  test('schedules nothing without permission', async () => {
     notificationCenter.permission = DENIED_PERMISSION;
     await restAlerts.replaceReminders([REMINDER]);
     expect(listDeliveryTimes()).toEqual([]);
@@ -203,7 +203,7 @@ describe('in the foreground', () => {
   const getBehavior = () =>
     notificationCenter.handler.handleNotification({ request: listPendingRequests()[0] });
 
-  it('suppresses the rest alert', async () => {
+  test('suppresses the rest alert', async () => {
     await restAlerts.scheduleRestEnd(NOW + 60_000, LABEL);
     expect(await getBehavior()).toMatchObject({
       shouldShowBanner: false,
@@ -212,7 +212,7 @@ describe('in the foreground', () => {
     });
   });
 
-  it('presents a reminder', async () => {
+  test('presents a reminder', async () => {
     await restAlerts.replaceReminders([REMINDER]);
     expect(await getBehavior()).toMatchObject({ shouldShowBanner: true });
   });

@@ -1,6 +1,6 @@
 import { createSerialQueue } from './serialQueue';
 
-it('runs the next task after a task fails', async () => {
+test('runs the next task after a task fails', async () => {
   const enqueue = createSerialQueue();
   const failedTask = enqueue(() => Promise.reject(new Error('Scheduling failed')));
   const nextTask = enqueue(() => Promise.resolve('done'));

@@ -52,7 +52,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 describe('updates', () => {
-  it('redraws the widget that app.json names when a snapshot is written', async () => {
+  test('redraws the widget that app.json names when a snapshot is written', async () => {
     const [, options] = appConfig.expo.plugins.find(
       ([name]) => name === 'react-native-android-widget',
     );
@@ -65,33 +65,33 @@ describe('updates', () => {
     );
   });
 
-  it('invites the user to open the app before the first snapshot', async () => {
+  test('invites the user to open the app before the first snapshot', async () => {
     const tree = await renderPeriodicUpdate('2027-01-13T09:00');
     expect(listTexts(tree)).toEqual(['Open Emberset to see your next session']);
   });
 
-  it('replaces the previous snapshot', async () => {
+  test('replaces the previous snapshot', async () => {
     await createWidgets().writeSnapshot(snapshots.climb);
     expect(listTexts(await renderSnapshot(snapshots.empty))).toEqual(['No session planned']);
   });
 
-  it('changes entries at local midnight', async () => {
+  test('changes entries at local midnight', async () => {
     await createWidgets().writeSnapshot(snapshots.climb);
     expect(listTexts(await renderPeriodicUpdate('2027-01-13T23:59'))).toContain('TODAY');
     expect(listTexts(await renderPeriodicUpdate('2027-01-14T00:00'))).toContain('TOMORROW');
   });
 
-  it('shows the new week on Monday without another write', async () => {
+  test('shows the new week on Monday without another write', async () => {
     await createWidgets().writeSnapshot(snapshots.climb);
     expect(listTexts(await renderPeriodicUpdate('2027-01-18T00:10'))).toContain('0 of 3');
   });
 
-  it('shows the first entry on a date before it', async () => {
+  test('shows the first entry on a date before it', async () => {
     await createWidgets().writeSnapshot(snapshots.climb);
     expect(listTexts(await renderPeriodicUpdate('2027-01-12T22:00'))).toContain('Push-ups');
   });
 
-  it('shows the expired content after the last entry', async () => {
+  test('shows the expired content after the last entry', async () => {
     await createWidgets().writeSnapshot(snapshots.climb);
     const tree = await renderPeriodicUpdate('2027-01-27T00:00');
     expect(listTexts(tree)).toEqual([snapshots.climb.expiredContent.text]);
@@ -99,12 +99,12 @@ describe('updates', () => {
 });
 
 describe('layout', () => {
-  it('shows the next session at the small size', async () => {
+  test('shows the next session at the small size', async () => {
     const tree = await renderSnapshot(snapshots.climb, SMALL_SIZE);
     expect(listTexts(tree)).toEqual(['TODAY', 'Push-ups', '43 reps · 7 min']);
   });
 
-  it('adds the week at the wide size', async () => {
+  test('adds the week at the wide size', async () => {
     const tree = await renderSnapshot(snapshots.climb, WIDE_SIZE);
     expect(listTexts(tree).slice(3)).toEqual([
       'THIS WEEK',
@@ -114,14 +114,14 @@ describe('layout', () => {
     ]);
   });
 
-  it('scales the bars to the targets', async () => {
+  test('scales the bars to the targets', async () => {
     const heights = listBars(await renderSnapshot(snapshots.climb)).map(bar => bar.props.height);
     expect(heights.map(height => Math.round((12 * height) / heights[0]))).toEqual([
       12, 10, 9, 7, 5,
     ]);
   });
 
-  it('dims the three recovery sets of nine', async () => {
+  test('dims the three recovery sets of nine', async () => {
     const colors = listBars(await renderSnapshot(snapshots.surge)).map(
       bar => bar.props.backgroundColor,
     );
@@ -130,26 +130,26 @@ describe('layout', () => {
     expect(dimmedIndexes).toEqual([2, 4, 7]);
   });
 
-  it('wraps a 40-character name onto two lines', async () => {
+  test('wraps a 40-character name onto two lines', async () => {
     const tree = await renderSnapshot(snapshots.surge, SMALL_SIZE);
     const [name] = findNodes(tree, ({ props }) => props.text === LONGEST_NAME);
     expect(name.props).toMatchObject({ maxLines: 2, truncate: 'END' });
   });
 
-  it('shows the goal of a test instead of bars', async () => {
+  test('shows the goal of a test instead of bars', async () => {
     const tree = await renderSnapshot(snapshots.test);
     expect(listTexts(tree)).toContain('Test · beat 20');
     expect(listBars(tree)).toEqual([]);
   });
 
-  it('opens Today on the activity', async () => {
+  test('opens Today on the activity', async () => {
     expect((await renderSnapshot(snapshots.climb)).props).toMatchObject({
       clickAction: 'OPEN_URI',
       clickActionData: { uri: snapshots.climb.entries[0].content.url },
     });
   });
 
-  it('has a spoken summary', async () => {
+  test('has a spoken summary', async () => {
     const { props } = await renderSnapshot(snapshots.climb);
     expect(props.accessibilityLabel).toBe(snapshots.climb.entries[0].content.accessibilityLabel);
   });

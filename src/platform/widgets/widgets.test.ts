@@ -13,13 +13,13 @@ beforeAll(async () => {
   snapshots = await buildSampleSnapshots();
 });
 
-it('registers the widget under its name in app.json', () => {
+test('registers the widget under its name in app.json', () => {
   const [, options] = appConfig.expo.plugins.find(([name]) => name === 'expo-widgets');
   createWidgets();
   expect(widgetCenter.widget.name).toBe(options.widgets[0].name);
 });
 
-it.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])(
+test.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])(
   'changes entries at local midnight in %s',
   async timeZone => {
     setTimeZone(timeZone);
@@ -29,13 +29,13 @@ it.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])(
   },
 );
 
-it('shows the new week on Monday without another write', async () => {
+test('shows the new week on Monday without another write', async () => {
   await createWidgets().writeSnapshot(snapshots.climb);
   expect(getContentAt('2027-01-17T23:59').weekProgress).toBe('Rest week');
   expect(getContentAt('2027-01-18T00:00').weekProgress).toBe('0 of 3');
 });
 
-it('shows the expired content from the midnight after the last entry', async () => {
+test('shows the expired content from the midnight after the last entry', async () => {
   await createWidgets().writeSnapshot(snapshots.climb);
   expect(getContentAt('2027-01-26T23:59').kind).toBe('session');
   expect(getContentAt('2027-01-27T00:00')).toEqual(snapshots.climb.expiredContent);

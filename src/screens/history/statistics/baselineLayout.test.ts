@@ -8,15 +8,17 @@ import { findNearestIndex, LABEL_WIDTH, layOutPoints, pickAnnotations } from './
 const NARROWEST_CHART_WIDTH = 242;
 
 /** Up to ten years of points, of which some may share a date. */
-const plotPoints = fc.array(fc.nat(20), { minLength: 2, maxLength: 180, size: 'max' }).map(gaps => {
-  let date = '2017-01-01';
-  const entries = gaps.map(gap => ({ date: (date = shiftDate(date, gap)), value: gap + 1 }));
-  return layOutPoints(buildBaselinePoints(entries), NARROWEST_CHART_WIDTH);
-});
+const plotPointsArbitrary = fc
+  .array(fc.nat(20), { minLength: 2, maxLength: 180, size: 'max' })
+  .map(gaps => {
+    let date = '2017-01-01';
+    const entries = gaps.map(gap => ({ date: (date = shiftDate(date, gap)), value: gap + 1 }));
+    return layOutPoints(buildBaselinePoints(entries), NARROWEST_CHART_WIDTH);
+  });
 
 test('both ends have a date label, and no two date labels overlap', () => {
   fc.assert(
-    fc.property(plotPoints, points => {
+    fc.property(plotPointsArbitrary, points => {
       const { dateLabels } = pickAnnotations(points, points[0]);
       const xs = dateLabels.map(point => point.x).sort((a, b) => a - b);
 
@@ -28,7 +30,7 @@ test('both ends have a date label, and no two date labels overlap', () => {
 
 test('a tap on any point selects it and labels its value', () => {
   fc.assert(
-    fc.property(plotPoints, fc.nat(), (points, seed) => {
+    fc.property(plotPointsArbitrary, fc.nat(), (points, seed) => {
       const point = points[seed % points.length];
 
       const selected = points[findNearestIndex(points, point.x)];
