@@ -9,7 +9,7 @@ import {
 } from '@/application/sessionLifecycle';
 import { startRuntime } from '@/application/startRuntime';
 import { findActiveSession } from '@/data/activeSession';
-import type { ActivityDraft } from '@/domain/activity';
+import { BASELINE_RANGES, type ActivityDraft, type Unit } from '@/domain/activity';
 import { getWeekday, listDates, shiftDate, toLocalDate, toTimestamp } from '@/domain/localDate';
 import { sumValues } from '@/domain/numbers';
 import type { Outcome } from '@/domain/plan/completion';
@@ -57,24 +57,24 @@ export const SAMPLE_ACTIVITIES: SampleActivity[] = [
 
 const RATING_CYCLE: Rating[] = ['good', 'easy', 'good', 'good', 'hard'];
 const ABANDONED_SESSION_INTERVAL = 11;
+const SEC_PER_UNIT: Record<Unit, number> = { reps: 2.6, seconds: 1 };
 const TEST_GAIN = 1.15;
-const MAX_SAMPLE_BASELINE = 500;
 const TRAINING_MINUTE_OF_DAY = 18 * 60;
 
-function buildResults(session: Session, secPerUnit: number, sessionNumber: number): SetResult[] {
+function buildResults(session: Session, unit: Unit, sessionNumber: number): SetResult[] {
   return session.targets.map(({ target, restSec }, order) => {
     const isLastSet = order === session.targets.length - 1;
     const trainActual = target + (isLastSet ? sessionNumber % 4 : 0);
     const actual =
       session.kind === 'test'
-        ? Math.min(MAX_SAMPLE_BASELINE, Math.ceil(target * TEST_GAIN))
+        ? Math.min(BASELINE_RANGES[unit].max, Math.ceil(target * TEST_GAIN))
         : trainActual;
     return {
       order,
       target,
       actual,
       restTakenSec: isLastSet ? 0 : restSec,
-      durationSec: actual * secPerUnit,
+      durationSec: actual * SEC_PER_UNIT[unit],
     };
   });
 }
@@ -82,7 +82,7 @@ function buildResults(session: Session, secPerUnit: number, sessionNumber: numbe
 function performSession(
   runtime: Runtime,
   activityId: string,
-  secPerUnit: number,
+  unit: Unit,
   sessionNumber: number,
 ): void {
   startSession(runtime, activityId, 'planned');
@@ -90,10 +90,7 @@ function performSession(
   if (!active) throw new Error(`No session started for activity ${activityId}`);
   const { session } = active;
   const isAbandoned = session.kind === 'train' && sessionNumber % ABANDONED_SESSION_INTERVAL === 0;
-  const results = buildResults(session, secPerUnit, sessionNumber).slice(
-    0,
-    isAbandoned ? 2 : undefined,
-  );
+  const results = buildResults(session, unit, sessionNumber).slice(0, isAbandoned ? 2 : undefined);
   const endedAt =
     session.startedAt +
     Math.round(1000 * sumValues(results.map(set => set.durationSec + set.restTakenSec)));
@@ -144,7 +141,7 @@ export async function addSampleData(
     dates.forEach((date, index) => {
       now = toTimestamp(date, TRAINING_MINUTE_OF_DAY);
       publishChange(runtime);
-      performSession(runtime, activityId, draft.unit === 'reps' ? 2.6 : 1, index + 1);
+      performSession(runtime, activityId, draft.unit, index + 1);
     });
   }
 }

@@ -67,6 +67,8 @@ test('a move and a break', async ({ page }) => {
   await pressButton(page, /^Pause until/);
   await pressButton(page, 'OK');
   await checkSheet(page, /^Friday 15 January/, 'plan-day-break');
+  await openTab(page, 'Today');
+  await checkScreen(page, 'today-break');
 });
 
 test('reminders and the last training day', async ({ page }) => {

@@ -5,6 +5,7 @@ import {
   getControl,
   LARGEST_ACTIVITY,
   openApp,
+  PLANK,
   pressButton,
   pressPrimaryButton,
   PUSH_UPS,
@@ -86,4 +87,34 @@ test('a test', async ({ page }) => {
   await pressButton(page, 'Save');
   await pressPrimaryButton(page, 'Done');
   await checkScreen(page, 'finish-test-lower');
+});
+
+test('Find Max of a hold that was interrupted', async ({ page }) => {
+  await openApp(page, { activities: [{ ...PLANK, baseline: null }] });
+  await pressButton(page, 'Set your baseline');
+  await getControl(page, 'textbox', 'Baseline').fill('900');
+  await checkScreen(page, 'baseline-largest');
+  await pressButton(page, /^Find Max/);
+  await pressPrimaryButton(page, 'START');
+  await skipTime(page, 40_000);
+  await checkScreen(page, 'runner-find-max');
+  await page.reload();
+  await pressButton(page, 'Stop');
+  await checkScreen(page, 'runner-hold-confirm');
+  await pressButton(page, 'Change time');
+  await getControl(page, 'textbox', 'How long did you hold?').fill('3');
+  await pressButton(page, 'Save');
+  await pressPrimaryButton(page, 'Confirm time');
+  await pressPrimaryButton(page, 'Done');
+  await checkScreen(page, 'finish-too-low');
+});
+
+test('the end of a rest without exact alarms', async ({ page }) => {
+  await openApp(page, { activities: [PUSH_UPS] });
+  await setDevice(page, { canScheduleExactAlarms: false });
+  await pressButton(page, 'Start');
+  await pressPrimaryButton(page, /^Set done/);
+  await page.clock.setFixedTime(Date.now());
+  await skipTime(page, 57_500);
+  await checkScreen(page, 'runner-rest-ending');
 });

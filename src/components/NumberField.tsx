@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
+import { cx } from 'tailwind-variants';
 
 import type { Unit } from '@/domain/activity';
 import { clampToRange, parseWholeNumber, type Range } from '@/domain/numbers';
@@ -10,6 +11,9 @@ import { FieldError } from '@/ui/FieldError';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { usePalette } from '@/ui/usePalette';
+
+/** More digits than this do not fit between the buttons of a small phone at full size. */
+const MAX_LARGE_DIGIT_COUNT = 2;
 
 type NumberFieldProps = {
   label: string;
@@ -62,7 +66,10 @@ export function NumberField({
           selectTextOnFocus
           allowFontScaling={false}
           selectionColor={palette.accent}
-          className="h-25 w-0 flex-1 p-0 text-center font-extrabold text-numeral text-foreground outline-0 outline-solid"
+          className={cx(
+            'h-25 w-0 flex-1 p-0 text-center font-extrabold text-foreground outline-0 outline-solid',
+            text.length > MAX_LARGE_DIGIT_COUNT ? 'text-numeral-small' : 'text-numeral',
+          )}
         />
         <IconButton
           icon={Plus}
@@ -72,7 +79,7 @@ export function NumberField({
           onPress={() => stepValue(step)}
         />
       </View>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" className="-mt-2">
         {t(`common.unit.${unit}`, { count: value ?? 0 })}
       </Text>
       <FieldError

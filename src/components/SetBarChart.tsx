@@ -9,7 +9,7 @@ import { Text } from '@/ui/Text';
 import { MAX_WIDE_BAR_COUNT, type SetBar } from './setBars';
 
 const SCREEN_LABELS = { wide: 'figureLarge', dense: 'figure' } as const;
-const SHARE_LABELS = { wide: 'shareTitle', dense: 'shareLabel' } as const;
+const SHARE_LABELS = { wide: 'shareTitle', dense: 'figureTitle' } as const;
 
 const SIZES = {
   /** At the end of a list row. */

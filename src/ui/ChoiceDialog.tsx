@@ -57,7 +57,7 @@ export function ChoiceDialog({
           <Dialog.Content
             aria-label={title}
             isSwipeable={false}
-            className="max-h-[85vh] rounded-sheet border border-border bg-surface p-0"
+            className="max-h-[88vh] overflow-hidden rounded-sheet border border-border bg-surface p-0"
             animation={FADE_ANIMATION}
           >
             <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6 pb-4">

@@ -20,7 +20,12 @@ export function NavigationBar({
     <View className="flex-row items-center gap-3">
       {leading}
       <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={1} className="text-center">
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={subtitle === undefined ? 2 : 1}
+          className="text-center"
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

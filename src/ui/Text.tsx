@@ -21,6 +21,7 @@ const SCALING_VARIANTS = {
 // These sit in charts, tiles and rings of fixed geometry, each of which has a spoken label.
 const FIXED_VARIANTS = {
   numeral: 'font-extrabold text-numeral tracking-numeral',
+  figureTitle: 'font-extrabold text-figure-title',
   figureLarge: 'font-extrabold text-figure-large',
   figure: 'font-bold text-figure',
   figureLight: 'font-medium text-figure',
@@ -28,7 +29,6 @@ const FIXED_VARIANTS = {
   figureSmallLight: 'font-medium text-figure-small',
   shareNumeral: 'font-extrabold text-share-numeral tracking-share-numeral -my-4',
   shareTitle: 'font-extrabold text-share-title',
-  shareLabel: 'font-extrabold text-share-label',
   shareCaption: 'font-medium text-share-caption',
   shareOverline: 'font-extrabold text-figure tracking-overline uppercase',
 };

@@ -69,6 +69,9 @@
   --text-overline--line-height: 1.45;
   --text-numeral: 72px;
   --text-numeral--line-height: 1.37;
+  --text-numeral-small: 52px;
+  --text-figure-title: 22px;
+  --text-figure-title--line-height: 1.37;
   --text-figure-large: 17px;
   --text-figure-large--line-height: 1.3;
   --text-figure: 14px;
@@ -79,8 +82,6 @@
   --text-share-numeral--line-height: 1.37;
   --text-share-title: 28px;
   --text-share-title--line-height: 1.3;
-  --text-share-label: 22px;
-  --text-share-label--line-height: 1.3;
   --text-share-caption: 18px;
   --text-share-caption--line-height: 1.4;
 

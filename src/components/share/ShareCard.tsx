@@ -71,7 +71,7 @@ function CardFooter({ record, unit }: ResultProps): ReactNode {
         )}
       </View>
       <Icon icon={Flame} color="accentText" size="display" />
-      <Text variant="shareLabel">{t('common.appName')}</Text>
+      <Text variant="figureTitle">{t('common.appName')}</Text>
     </View>
   );
 }

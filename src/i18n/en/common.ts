@@ -86,7 +86,7 @@ export const common = {
   },
   writeError: {
     title: 'That could not be saved',
-    body: 'Nothing you entered is lost. If your phone is full, free some space first.',
+    body: 'Nothing is lost. Is your phone full?',
   },
   startupError: {
     title: 'Your training data could not be opened',

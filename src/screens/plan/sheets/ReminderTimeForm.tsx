@@ -32,7 +32,9 @@ function Stepper({ text, laterLabel, earlierLabel, onStep }: StepperProps): Reac
   return (
     <View className="w-26 items-center">
       <IconButton icon={ChevronUp} label={laterLabel} variant="inset" onPress={() => onStep(1)} />
-      <Text variant="numeral">{text}</Text>
+      <Text variant="numeral" className="tabular-nums">
+        {text}
+      </Text>
       <IconButton
         icon={ChevronDown}
         label={earlierLabel}

@@ -19,7 +19,7 @@ export function RingNumeral({ text, diameter, color }: RingNumeralProps): ReactN
     <Text
       variant="numeral"
       color={color}
-      className="tabular-nums"
+      className={text.includes(':') ? 'tabular-nums' : undefined}
       style={{
         fontSize,
         lineHeight: fontSize * LINE_HEIGHT_RATIO,

@@ -23,7 +23,8 @@ import { RingNumeral } from './RingNumeral';
 import { useDiameter } from './useDiameter';
 
 // The ratios leave room for the flames.
-const RING_LIMITS = { min: 132, max: 290, widthRatio: 0.7, heightRatio: 0.68 };
+const RING_LIMITS = { min: 116, max: 290, widthRatio: 0.7, heightRatio: 0.68 };
+const LARGE_RING_DIAMETER = 180;
 const PULSE_SCALE = 0.08;
 
 function Pulse({ trigger, children }: { trigger: number; children: ReactNode }): ReactNode {
@@ -59,7 +60,7 @@ function Counter({ diameter }: { diameter: number }): ReactNode {
           diameter={diameter}
         />
       </Pulse>
-      <Text variant="figureLarge" color="muted">
+      <Text variant={diameter >= LARGE_RING_DIAMETER ? 'figureTitle' : 'figure'} color="muted">
         {isCountdown ? t('runner.getReady') : goalText}
       </Text>
     </View>
@@ -75,7 +76,7 @@ function Hint({ hint }: { hint: string }): ReactNode {
   return (
     <View className="min-h-16 justify-center px-screen pb-2">
       <Text
-        variant={pastGoalText ? 'heading' : 'body'}
+        variant={pastGoalText ? 'figureTitle' : 'body'}
         color={pastGoalText ? 'highlight' : 'muted'}
         className="text-center"
       >

@@ -23,9 +23,9 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 export const FIRE_VIEW_BOX = `${-CANVAS_RADIUS} ${-CANVAS_RADIUS} ${2 * CANVAS_RADIUS} ${2 * CANVAS_RADIUS}`;
 
 const LAYERS = [
-  { color: fireColors.outer, tongueCount: 21, maxHeight: 84, seed: 0.11 },
-  { color: fireColors.middle, tongueCount: 24, maxHeight: 56, seed: 0.37 },
-  { color: fireColors.inner, tongueCount: 29, maxHeight: 30, seed: 0.59 },
+  { color: fireColors.outer, tongueCount: 21, maxHeight: 94, seed: 0.11 },
+  { color: fireColors.middle, tongueCount: 24, maxHeight: 62, seed: 0.37 },
+  { color: fireColors.inner, tongueCount: 29, maxHeight: 34, seed: 0.59 },
 ];
 const SPARK_INDEXES = Array.from({ length: 10 }, (_, index) => index);
 

@@ -3,7 +3,7 @@
 export const RING_RADIUS = 100;
 
 /** Half the side of the square that holds the tallest flame and the glow. */
-export const CANVAS_RADIUS = 210;
+export const CANVAS_RADIUS = 220;
 
 /** The flames start under the ring's stroke. */
 const BASE_RADIUS = 96;
@@ -38,7 +38,7 @@ function formatPoint(angle: number, height: number, sway: number): string {
 /** Flames are tallest at the top of the ring and shortest at the bottom. */
 function getEnvelope(angle: number): number {
   'worklet';
-  return 0.2 + 0.8 * ((1 + Math.cos(angle)) / 2) ** 1.3;
+  return 0.2 + 0.8 * ((1 + Math.cos(angle)) / 2) ** 1.05;
 }
 
 /** One layer of flames as an SVG path with a hole for the ring. Fill it with the even-odd rule. */
