@@ -23,12 +23,8 @@ export function readCalendar(
   return daysByDate;
 }
 
-/** The seven days of the week that contains `today`. */
-export function readWeek(
-  { database, firstWeekday }: ReadModel,
-  plan: Plan,
-  today: LocalDate,
-): CalendarDay[] {
+/** The seven days of the current week. */
+export function readWeek({ database, firstWeekday, today }: ReadModel, plan: Plan): CalendarDay[] {
   const range = getWeekRange(today, firstWeekday);
   const recordedSessions = listRecordedSessions(database, [plan.activity.id], range);
   return buildCalendarDays({ plan, today, range, recordedSessions });

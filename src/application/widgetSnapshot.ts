@@ -1,6 +1,13 @@
+import { listRecordedSessions } from '@/data/sessions';
 import type { Unit } from '@/domain/activity';
-import { countDaysBetween, listDates, shiftDate, type LocalDate } from '@/domain/localDate';
-import { isCompletedDay, type CalendarDay } from '@/domain/plan/calendar';
+import {
+  countDaysBetween,
+  getWeekRange,
+  listDates,
+  shiftDate,
+  type LocalDate,
+} from '@/domain/localDate';
+import { buildCalendarDays, isCompletedDay, type CalendarDay } from '@/domain/plan/calendar';
 import { hasBaseline, type Plan } from '@/domain/plan/plan';
 import { findPlanDueFirst, projectBlock, type BlockSession } from '@/domain/plan/projection';
 import { describeTotalAndEstimate } from '@/i18n/describeSession';
@@ -9,7 +16,6 @@ import { formatDate, formatUpcomingDate } from '@/i18n/formatDate';
 import { t } from '@/i18n/translate';
 import type { WidgetContent, WidgetDay, WidgetSession, WidgetSnapshot } from '@/services/widgets';
 
-import { readWeek } from './calendar';
 import { buildTodayUrl } from './deepLinks';
 import type { ReadModel } from './readModel';
 
@@ -67,9 +73,9 @@ function describeDueDate(dueDate: LocalDate, date: LocalDate): { label: string; 
 }
 
 function buildSessionContent(
-  readModel: ReadModel,
   plan: Plan,
   date: LocalDate,
+  week: CalendarDay[],
 ): WidgetSession | undefined {
   const block = projectBlock(plan, date);
   const [session] = block;
@@ -80,7 +86,7 @@ function buildSessionContent(
   const due = describeDueDate(session.date, date);
   const headline = t('widget.headline', { name, due: due.phrase });
   const setsText = describeSets(session, unit);
-  const weekText = describeWeek(readWeek(readModel, plan, date));
+  const weekText = describeWeek(week);
   return {
     kind: 'session',
     url: buildTodayUrl(id),
@@ -101,15 +107,30 @@ function buildSessionContent(
 
 /** Each entry is what the app would show on that date if no session took place before it. */
 export function buildWidgetSnapshot(readModel: ReadModel): WidgetSnapshot {
-  const { plans, today } = readModel;
+  const { database, plans, today, firstWeekday } = readModel;
+  const lastDate = shiftDate(today, SNAPSHOT_DAY_COUNT - 1);
+  const activityIds = plans.map(plan => plan.activity.id);
+  const sessions = listRecordedSessions(database, activityIds, {
+    firstDate: getWeekRange(today, firstWeekday).firstDate,
+    lastDate,
+  });
   const url = buildTodayUrl();
   const emptyContent = { kind: 'message', text: t('widget.empty'), url } as const;
-  const buildContent = (date: LocalDate): WidgetContent => {
-    const plan = findPlanDueFirst(plans, date);
-    return (plan && buildSessionContent(readModel, plan, date)) ?? emptyContent;
-  };
 
-  const dates = listDates({ firstDate: today, lastDate: shiftDate(today, SNAPSHOT_DAY_COUNT - 1) });
+  function buildContent(date: LocalDate): WidgetContent {
+    const plan = findPlanDueFirst(plans, date);
+    if (!plan) return emptyContent;
+    const recordedSessions = sessions.filter(session => session.activityId === plan.activity.id);
+    const week = buildCalendarDays({
+      plan,
+      today: date,
+      range: getWeekRange(date, firstWeekday),
+      recordedSessions,
+    });
+    return buildSessionContent(plan, date, week) ?? emptyContent;
+  }
+
+  const dates = listDates({ firstDate: today, lastDate });
   const hasPlan = plans.some(hasBaseline);
   return {
     entries: dates.map(date => ({ date, content: buildContent(date) })),

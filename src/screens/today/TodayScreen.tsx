@@ -22,7 +22,7 @@ import { WeekCard } from './components/WeekCard';
 function PlanOverview({ plan }: { plan: Plan }): ReactNode {
   const readModel = useReadModel();
   const { today } = readModel;
-  const week = useMemo(() => readWeek(readModel, plan, today), [readModel, plan, today]);
+  const week = useMemo(() => readWeek(readModel, plan), [readModel, plan]);
   const nextSession = getNextSession(plan, today);
 
   if (!nextSession) return <NoBaselineCard activity={plan.activity} />;

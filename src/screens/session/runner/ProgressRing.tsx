@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { Easing, useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
@@ -20,27 +20,11 @@ const OPEN_SET_MIDPOINT = 20;
 
 const SECOND_TIMING = { duration: 1000, easing: Easing.linear };
 
-type ProgressRingProps = {
-  diameter: number;
-  value: number;
-  goal: number;
-  isTimed: boolean;
-  isOnFire: boolean;
-};
+type ArcProps = { diameter: number; fraction: number; isSweeping: boolean; isOnFire: boolean };
 
-export function ProgressRing({
-  diameter,
-  value,
-  goal,
-  isTimed,
-  isOnFire,
-}: ProgressRingProps): ReactNode {
+/** Memoized, because the ring stays full past the goal. */
+const Arc = memo(function Arc({ diameter, fraction, isSweeping, isOnFire }: ArcProps): ReactNode {
   const palette = usePalette();
-  // A timer sweeps toward the next second, so that the ring arrives together with the digits.
-  const isSweeping = !useIsMotionReduced() && isTimed;
-  const shownValue = isSweeping ? value + 1 : value;
-  const fraction =
-    goal > 0 ? Math.min(1, shownValue / goal) : shownValue / (shownValue + OPEN_SET_MIDPOINT);
   const progress = useEasedValue(fraction, isSweeping ? SECOND_TIMING : undefined);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - progress.get()),
@@ -61,4 +45,19 @@ export function ProgressRing({
       </Svg>
     </View>
   );
+});
+
+type ProgressRingProps = Pick<ArcProps, 'diameter' | 'isOnFire'> & {
+  value: number;
+  goal: number;
+  isTimed: boolean;
+};
+
+export function ProgressRing({ value, goal, isTimed, ...arcProps }: ProgressRingProps): ReactNode {
+  // A timer sweeps toward the next second, so that the ring arrives together with the digits.
+  const isSweeping = !useIsMotionReduced() && isTimed;
+  const shownValue = isSweeping ? value + 1 : value;
+  const fraction =
+    goal > 0 ? Math.min(1, shownValue / goal) : shownValue / (shownValue + OPEN_SET_MIDPOINT);
+  return <Arc {...arcProps} fraction={fraction} isSweeping={isSweeping} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
@@ -17,6 +17,21 @@ const GLOW_STOPS = [
   { offset: 1, opacity: 0 },
 ];
 const MIN_GLOW_OPACITY = 0.5;
+
+const Glow = memo(function Glow({ size }: { size: number }): ReactNode {
+  return (
+    <Svg width={size} height={size} viewBox={FIRE_VIEW_BOX}>
+      <Defs>
+        <RadialGradient id="fireGlow">
+          {GLOW_STOPS.map(({ offset, opacity }) => (
+            <Stop key={offset} offset={offset} stopColor={fireColors.glow} stopOpacity={opacity} />
+          ))}
+        </RadialGradient>
+      </Defs>
+      <Circle r={CANVAS_RADIUS} fill="url(#fireGlow)" />
+    </Svg>
+  );
+});
 
 type FireRingProps = {
   diameter: number;
@@ -40,21 +55,7 @@ export function FireRing({ diameter, intensity, flareTrigger }: FireRingProps): 
         testID="fire-glow"
         style={{ opacity: MIN_GLOW_OPACITY + (1 - MIN_GLOW_OPACITY) * intensity }}
       >
-        <Svg width={size} height={size} viewBox={FIRE_VIEW_BOX}>
-          <Defs>
-            <RadialGradient id="fireGlow">
-              {GLOW_STOPS.map(({ offset, opacity }) => (
-                <Stop
-                  key={offset}
-                  offset={offset}
-                  stopColor={fireColors.glow}
-                  stopOpacity={opacity}
-                />
-              ))}
-            </RadialGradient>
-          </Defs>
-          <Circle r={CANVAS_RADIUS} fill="url(#fireGlow)" />
-        </Svg>
+        <Glow size={size} />
       </View>
       {!isMotionReduced && <Flames size={size} intensity={intensity} flareTrigger={flareTrigger} />}
     </View>

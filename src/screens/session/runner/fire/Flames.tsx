@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {
   cancelAnimation,
@@ -69,6 +69,34 @@ function SparkDot({
   );
 }
 
+/** Memoized, because a rep changes only the shared values. */
+const FlameDrawing = memo(function FlameDrawing({
+  size,
+  time,
+  scale,
+}: AnimationProps & { size: number }): ReactNode {
+  return (
+    <View testID="fire-flames" className="absolute inset-0 items-center justify-center">
+      <View style={UPSCALE_STYLE}>
+        <Svg width={size / UPSCALE} height={size / UPSCALE} viewBox={FIRE_VIEW_BOX}>
+          {LAYERS.map(layer => (
+            <Layer key={layer.color} layer={layer} time={time} scale={scale} />
+          ))}
+        </Svg>
+      </View>
+      {SPARK_INDEXES.map(index => (
+        <SparkDot
+          key={index}
+          index={index}
+          pointsPerUnit={size / (2 * CANVAS_RADIUS)}
+          time={time}
+          scale={scale}
+        />
+      ))}
+    </View>
+  );
+});
+
 type FlamesProps = { size: number; intensity: number; flareTrigger: number };
 
 /** Three flickering layers and their sparks, animated on the UI thread. */
@@ -103,24 +131,5 @@ export function Flames({ size, intensity, flareTrigger }: FlamesProps): ReactNod
     );
   }, [flare, flareTrigger]);
 
-  return (
-    <View testID="fire-flames" className="absolute inset-0 items-center justify-center">
-      <View style={UPSCALE_STYLE}>
-        <Svg width={size / UPSCALE} height={size / UPSCALE} viewBox={FIRE_VIEW_BOX}>
-          {LAYERS.map(layer => (
-            <Layer key={layer.color} layer={layer} time={time} scale={scale} />
-          ))}
-        </Svg>
-      </View>
-      {SPARK_INDEXES.map(index => (
-        <SparkDot
-          key={index}
-          index={index}
-          pointsPerUnit={size / (2 * CANVAS_RADIUS)}
-          time={time}
-          scale={scale}
-        />
-      ))}
-    </View>
-  );
+  return <FlameDrawing size={size} time={time} scale={scale} />;
 }
