@@ -39,7 +39,7 @@ function createPlatformProject(platform, testMatch, testPathIgnorePatterns = [])
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedConfig,

@@ -4,7 +4,17 @@ import { ScrollView, View } from 'react-native';
 import type { Preview } from '../preview';
 import { Panel } from './Panel';
 
-const PHONE_STYLE = { width: 390, height: 844, maxHeight: '94vh', border: 0, borderRadius: 40 };
+// The app's style sheet has only the class names that src/ uses, so the shell sets its sizes here.
+const PHONE_STYLE = {
+  width: 390,
+  height: 844,
+  maxHeight: '94vh',
+  flexShrink: 0,
+  border: 0,
+  borderRadius: 24,
+  boxShadow: '0 12px 40px #0003',
+};
+const PANEL_STYLE = { width: 368, maxHeight: '94%', marginLeft: 32 } as const;
 
 /** The frame gives the app a phone-sized window, which its sheets and dialogs fill. */
 export function PreviewShell(): ReactNode {
@@ -18,9 +28,9 @@ export function PreviewShell(): ReactNode {
   }, []);
 
   return (
-    <View className="flex-1 flex-row items-center justify-center gap-8 bg-inset">
+    <View className="flex-1 flex-row items-center justify-center bg-inset">
       <iframe ref={frameRef} title="Emberset" src={window.location.href} style={PHONE_STYLE} />
-      <View className="max-h-[94vh] w-92">
+      <View style={PANEL_STYLE}>
         <ScrollView contentContainerClassName="gap-3">
           {preview && (
             <Panel

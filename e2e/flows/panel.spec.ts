@@ -11,4 +11,5 @@ test('a wide window shows the app beside the panel, which loads the sample data'
   await pressButton(page, 'Load sample data');
 
   await expect(page.frameLocator('iframe').getByRole('radio', { name: 'Pull-ups' })).toBeVisible();
+  expect((await page.locator('iframe').boundingBox()).width).toBe(390);
 });
