@@ -12,10 +12,9 @@ export function readCalendar(
   range: DateRange,
 ): Map<LocalDate, ActivityDay[]> {
   const activityIds = plans.map(plan => plan.activity.id);
-  const sessions = listRecordedSessions(database, activityIds, range);
+  const recordedSessions = listRecordedSessions(database, activityIds, range);
   const daysByDate = new Map<LocalDate, ActivityDay[]>();
   for (const plan of plans) {
-    const recordedSessions = sessions.filter(session => session.activityId === plan.activity.id);
     for (const day of buildCalendarDays({ plan, today, range, recordedSessions })) {
       daysByDate.set(day.date, [...(daysByDate.get(day.date) ?? []), { plan, day }]);
     }

@@ -110,7 +110,7 @@ export function buildWidgetSnapshot(readModel: ReadModel): WidgetSnapshot {
   const { database, plans, today, firstWeekday } = readModel;
   const lastDate = shiftDate(today, SNAPSHOT_DAY_COUNT - 1);
   const activityIds = plans.map(plan => plan.activity.id);
-  const sessions = listRecordedSessions(database, activityIds, {
+  const recordedSessions = listRecordedSessions(database, activityIds, {
     firstDate: getWeekRange(today, firstWeekday).firstDate,
     lastDate,
   });
@@ -120,7 +120,6 @@ export function buildWidgetSnapshot(readModel: ReadModel): WidgetSnapshot {
   function buildContent(date: LocalDate): WidgetContent {
     const plan = findPlanDueFirst(plans, date);
     if (!plan) return emptyContent;
-    const recordedSessions = sessions.filter(session => session.activityId === plan.activity.id);
     const week = buildCalendarDays({
       plan,
       today: date,

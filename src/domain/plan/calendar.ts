@@ -23,9 +23,13 @@ export function buildCalendarDays(input: {
   plan: Plan;
   today: LocalDate;
   range: DateRange;
+  /** May include the sessions of other activities. */
   recordedSessions: Session[];
 }): CalendarDay[] {
-  const { plan, today, range, recordedSessions } = input;
+  const { plan, today, range } = input;
+  const recordedSessions = input.recordedSessions.filter(
+    session => session.activityId === plan.activity.id,
+  );
   const plannedSessions = projectSessionsUntil(plan, today, range.lastDate);
   return listDates(range).map(date => ({
     date,
