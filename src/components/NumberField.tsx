@@ -79,7 +79,7 @@ export function NumberField({
           onPress={() => stepValue(step)}
         />
       </View>
-      <Text variant="caption" color="muted" className="-mt-2">
+      <Text variant="caption" color="muted">
         {t(`common.unit.${unit}`, { count: value ?? 0 })}
       </Text>
       <FieldError
